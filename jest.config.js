@@ -14,6 +14,8 @@ const TRANSPILED_PACKAGES = [
   "react-error-boundary",
   "flatbush",
   "flatqueue",
+  "polylabel",
+  "tinyqueue",
 ];
 
 const sharedConfig = {
