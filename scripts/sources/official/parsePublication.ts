@@ -11,7 +11,6 @@ export interface ParsedPublication {
   records: LocatedRecord[];
   /** One reason for each feature that yields no record. */
   dropReasons: string[];
-  featureCount: number;
   /** `YYYY-MM-DD` of the export; null when the file states none. */
   dataDate: string | null;
 }
@@ -55,5 +54,5 @@ export function parsePublication(publication: Publication, content: unknown): Pa
   if (records.length === 0) throw new Error(`no usable record in ${features.length} features`);
 
   const dataDate = timeStamp?.slice(0, 10) ?? null;
-  return { records, dropReasons, featureCount: features.length, dataDate };
+  return { records, dropReasons, dataDate };
 }
