@@ -3,12 +3,9 @@ import type { PlaceAttributes, PlaceCondition, PlaceType } from "@/types/place";
 import { namesOtherSpeciesOnly } from "../values/vetSpecies";
 import { parseWebsite } from "../values/website";
 import { getSubtype } from "./subtypes";
-import { getFenced } from "./tagPredicates";
+import { getFenced, requiresLeash } from "./tagPredicates";
 import { getTagTexts, hasFeature, hasTag, lookUpTags, type Tags, type TagTable } from "./tags";
 
-const LEASH: TagTable<PlaceAttributes["leash"]> = {
-  dog: { leashed: "required", unleashed: "notRequired" },
-};
 const LIT = { lit: { yes: true, automatic: true, "dusk-dawn": true, "24/7": true, no: false } };
 const SMALL_DOG_AREA = { small_dog: { yes: true, separate: true, shared: false, no: false } };
 const FEE = { fee: { yes: true, no: false } };
@@ -29,18 +26,24 @@ const AVAILABILITY_KEYS = [
   "drinking_water:conditional",
 ];
 
+function statesLimit(tags: Tags, key: string): boolean {
+  return hasFeature(tags, key) && !hasTag(tags, key, "false", "unknown");
+}
+
 export function hasLimitedAvailability(tags: Tags): boolean {
-  return AVAILABILITY_KEYS.some((key) => hasFeature(tags, key));
+  return AVAILABILITY_KEYS.some((key) => statesLimit(tags, key));
 }
 
 /** "seasonal: summer" for `seasonal=summer`, since the value alone does not say what it limits. */
 function formatTag(tags: Tags, key: string): string {
   const label = key.replace(":conditional", "").replace(/[_:]/g, " ");
-  return hasTag(tags, key, "yes") ? label : `${label}: ${tags[key]?.trim()}`;
+  return key.endsWith("seasonal") && hasTag(tags, key, "yes")
+    ? "seasonal"
+    : `${label}: ${tags[key]?.trim()}`;
 }
 
 function getConditions(tags: Tags, type: PlaceType): PlaceCondition[] | undefined {
-  const keys = [...AVAILABILITY_KEYS, "leash:conditional"].filter((key) => hasFeature(tags, key));
+  const keys = [...AVAILABILITY_KEYS, "leash:conditional"].filter((key) => statesLimit(tags, key));
   if (hasTag(tags, "access", "no")) keys.push("access");
   if (hasTag(tags, "dog", "permit", "private", "limited")) keys.push("dog");
   if (type === "water" && hasTag(tags, "drinking_water", "conditional", "seasonal", "boil")) {
@@ -51,7 +54,12 @@ function getConditions(tags: Tags, type: PlaceType): PlaceCondition[] | undefine
     ...getTagTexts(tags, "dog").filter((text) => text.includes("@")),
     ...keys.map((key) => formatTag(tags, key)),
   ];
-  return texts.length > 0 ? texts.map((text) => ({ text })) : undefined;
+  return texts.length > 0 ? [...new Set(texts)].map((text) => ({ text })) : undefined;
+}
+
+function getLeash(tags: Tags): PlaceAttributes["leash"] {
+  if (requiresLeash(tags)) return "required";
+  return hasTag(tags, "dog", "unleashed") ? "notRequired" : undefined;
 }
 
 function getAddress(tags: Tags, countryCode: CountryCode): string | undefined {
@@ -73,7 +81,7 @@ export function getAttributes(
   const attributes: PlaceAttributes = {
     subtype: getSubtype(tags, type),
     fenced: getFenced(tags),
-    leash: lookUpTags(tags, LEASH),
+    leash: getLeash(tags),
     lit: lookUpTags(tags, LIT),
     smallDogArea: lookUpTags(tags, SMALL_DOG_AREA),
     dogWater: type === "water" ? lookUpTags(tags, DOG_WATER) : undefined,

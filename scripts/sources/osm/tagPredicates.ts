@@ -1,8 +1,7 @@
 import { AREA_SUBTYPES } from "./subtypes";
 import { getTagValues, hasFeature, hasTag, lookUpTags, type Tags } from "./tags";
 
-const LIFECYCLE_STATES = ["disused", "abandoned"];
-const FEATURE_KEYS = ["amenity", "leisure", "tourism", "man_made", "natural"];
+const LIFECYCLE_KEY = /^(?:disused|abandoned)(?::(amenity|leisure|tourism|man_made|natural))?$/;
 // prettier-ignore
 const INOPERATIVE_STATUSES = ["broken", "closed", "out_of_order", "out_of_service", "non_operational", "under_construction"];
 const DOG_SPECIES = ["dog", "dogs", "pet", "pets", "small_animal", "small_animals", "all"];
@@ -22,7 +21,7 @@ export function allowsDogs(tags: Tags): boolean {
 }
 
 export function requiresLeash(tags: Tags): boolean {
-  return hasTag(tags, "dog", "leashed");
+  return hasTag(tags, "dog", "leashed") || (isDogPark(tags) && hasTag(tags, "leash", "yes"));
 }
 
 export function isDogPark(tags: Tags): boolean {
@@ -50,14 +49,13 @@ export function getFenced(tags: Tags): boolean | undefined {
 
 /** `disused:amenity=x` beside a different `amenity` describes an earlier use, not this one. */
 export function isDisused(tags: Tags): boolean {
-  return (
-    hasTag(tags, "operational_status", ...INOPERATIVE_STATUSES) ||
-    LIFECYCLE_STATES.some(
-      (state) =>
-        hasFeature(tags, state) ||
-        FEATURE_KEYS.some((key) => key in tags && tags[`${state}:${key}`] === tags[key]),
-    )
-  );
+  if (hasTag(tags, "operational_status", ...INOPERATIVE_STATUSES)) return true;
+  return Object.keys(tags).some((key) => {
+    const match = LIFECYCLE_KEY.exec(key);
+    if (!match) return false;
+    const featureKey = match[1];
+    return featureKey ? tags[featureKey] === tags[key] : hasFeature(tags, key);
+  });
 }
 
 function excludesDogs(tags: Tags, species: string[]): boolean {

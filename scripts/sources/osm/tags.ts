@@ -28,7 +28,8 @@ export function getTagTexts(tags: Tags, ...keys: string[]): string[] {
 export type TagTable<Result> = Record<string, Record<string, Result>>;
 
 export function lookUpTags<Result>(tags: Tags, table: TagTable<Result>): Result | undefined {
-  for (const [key, results] of Object.entries(table)) {
+  for (const key in table) {
+    const results = table[key]!;
     const value = getTagValues(tags, key).find((candidate) => Object.hasOwn(results, candidate));
     if (value !== undefined) return results[value];
   }

@@ -1,5 +1,6 @@
 import OpeningHours, { type opening_hours_warning_type as WarningType } from "opening_hours";
 import type { WeeklyInterval } from "@/types/place";
+import { hasLikelyMistake } from "./scheduleMistakes";
 
 export interface CompiledHours {
   /** Null unless the hours are certain and the same in every week, holidays aside. */
@@ -21,7 +22,11 @@ const HOLIDAY_LOCATION = { lat: 52.5, lon: 13.4, address: { country_code: "de", 
 
 /** Everything that a normalised weekly schedule consists of. School holidays may only close. */
 const WEEKLY_TOKENS =
-  /SH (?:off|closed)|(?:SH,PH) (?:off|closed)|Mo|Tu|We|Th|Fr|Sa|Su|PH|24\/7|\d\d:\d\d-\d\d:\d\d|off|closed|open|[-,; ]/g;
+  /SH(?:,PH)? (?:off|closed)|Mo|Tu|We|Th|Fr|Sa|Su|PH|24\/7|\d\d:\d\d-\d\d:\d\d|off|closed|open|[-,; ]/g;
+
+/** Comments, fallback rules, open ends and unknown states. */
+const UNCERTAIN_SYNTAX = /["|+]|unknown/;
+const CLOSING_RULE = /off|closed/;
 
 /** Warnings about style only. Any other warning means that the parser guessed. */
 const STYLE_WARNINGS = new Set<WarningType>([
@@ -36,14 +41,15 @@ const STYLE_WARNINGS = new Set<WarningType>([
   "strange_24_7",
   "value_ends_with_token",
   "word_error_correction",
+  // These depend on the build date, which must not change the result.
+  "date_past",
+  "date_range_past",
+  "year_past",
 ]);
 
-function isWeeklySchedule(hours: OpeningHours): boolean {
-  const normalized = hours.prettifyValue();
+function isParsedWithoutDoubt(hours: OpeningHours, normalized: string): boolean {
   return (
-    normalized.replace(WEEKLY_TOKENS, "") === "" &&
-    // In "Mo-Fr 09:00-12:00; 15:00-18:00" the second rule would replace the first on all days.
-    !/; \d\d:/.test(normalized) &&
+    !hasLikelyMistake(normalized) &&
     hours.getStructuredWarnings().every((warning) => STYLE_WARNINGS.has(warning.type))
   );
 }
@@ -64,16 +70,22 @@ function getOpenPeriods(hours: OpeningHours, from: Date, to: Date): [Date, Date]
   return periods;
 }
 
-function isOpenAllYear(hours: OpeningHours): boolean {
-  const from = new Date(REFERENCE_YEAR, 0, 1);
-  const to = new Date(REFERENCE_YEAR + 1, 0, 1);
-  const [period] = getOpenPeriods(hours, from, to);
-  return period !== undefined && period[0] <= from && period[1] >= to;
+/** Checks the reference year and every year that `normalized` names. */
+function isAlwaysOpen(hours: OpeningHours, normalized: string): boolean {
+  const namedYears = (normalized.match(/\b\d{4}\b/g) ?? []).map(Number);
+  return [...new Set([REFERENCE_YEAR, ...namedYears])].every((year) => {
+    const [from, to] = [new Date(year, 0, 1), new Date(year + 1, 0, 1)];
+    const [period] = getOpenPeriods(hours, from, to);
+    return period !== undefined && period[0] <= from && period[1] >= to;
+  });
 }
 
 function evaluateHours(text: string): CompiledHours {
   const hours = new OpeningHours(text, HOLIDAY_LOCATION);
-  if (!isWeeklySchedule(hours)) return UNCOMPILED;
+  const normalized = hours.prettifyValue();
+  if (UNCERTAIN_SYNTAX.test(normalized) || !isParsedWithoutDoubt(hours, normalized)) {
+    return UNCOMPILED;
+  }
   const intervals = getOpenPeriods(
     hours,
     new Date(REFERENCE_YEAR, 0, REFERENCE_MONDAY),
@@ -81,8 +93,11 @@ function evaluateHours(text: string): CompiledHours {
   ).map(([start, end]): WeeklyInterval => [getMinuteOfWeek(start), getMinuteOfWeek(end)]);
   const [first] = intervals;
   if (!first) return UNCOMPILED;
+
   const coversWeek = first[0] === 0 && first[1] === MINUTES_PER_WEEK;
-  return { intervals, open24h: coversWeek && isOpenAllYear(hours) };
+  const open24h = coversWeek && !CLOSING_RULE.test(normalized) && isAlwaysOpen(hours, normalized);
+  const isWeekly = normalized.replace(WEEKLY_TOKENS, "") === "";
+  return { intervals: open24h || isWeekly ? intervals : null, open24h };
 }
 
 const compiledHoursByText = new Map<string, CompiledHours>();

@@ -18,6 +18,7 @@ const LIVESTOCK_PATTERNS = [
   "geflugel*", "wiederkauer*", "livestock", "poultry", "(farm|large) animals?", "farm (vets|health)",
   "bovins?", "bovin[io]s?", "animaux de rente", "(grandi animali|animali da reddito)", "grandes animales",
   "landbouwhuisdier*", "rundvee*", "zwierzat gospodarskich", "duzych zwierzat", "hospodarsk* zvirat*", "stordjur*",
+  "haszonallat*",
 ];
 
 // prettier-ignore
@@ -25,6 +26,7 @@ const WILDLIFE_PATTERNS = [
   "wildlife", "wildtier*", "wildvogel*", "greifvogel*", "bird of prey", "faune sauvage", "animaux sauvages",
   "selvatic[aio]", "recupero fauna", "fauna (silvestre|salvaje|selvagem)", "animales (silvestres|salvajes)",
   "dzikich", "dzikie zwierzeta", "wilde dieren", "wildopvang", "диких тварин",
+  "animais selvagens", "igel(station|zentrum|hilfe|kiste)", "osrodek rehabilitacji zwierzat",
 ];
 
 // prettier-ignore
