@@ -2,9 +2,9 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import type { CountryCode } from "@/constants/countries";
 import type { RegionId } from "@/constants/regions";
+import type { BaseMapFeature } from "@/services/map/baseMap";
 import type { RegionBoundary } from "@/services/regions/regionFile";
 import type { Town } from "@/types/geography";
-import type { Vertex } from "@/types/geometry";
 
 export const GEOGRAPHY_DIRECTORY = path.resolve(__dirname, "../../data/geography");
 
@@ -22,11 +22,7 @@ export type TownRow = [
   ...altNames: string[],
 ];
 
-export interface BaseMapFeature {
-  kind: "land" | "lake" | "river" | "border";
-  /** Land and lakes: closed rings, filled even-odd without a stroke. Else open lines. */
-  rings: Vertex[][];
-}
+export type { BaseMapFeature };
 
 /** Both lists are in drawing order: land, lakes, rivers, borders. */
 export interface BaseMap {

@@ -32,6 +32,8 @@ const ADMIN_NAME_CORRECTIONS: Record<string, string> = {
 
 /** A city of 100,000 inhabitants reaches about 6 km from its centre. */
 const CITY_RADIUS_M_PER_SQRT_POPULATION = 20;
+/** Smaller places have too few sections for a guess by distance to be reliable. */
+const MIN_CITY_POPULATION = 5000;
 const MIN_CITY_RADIUS_M = 3000;
 const MAX_CITY_RADIUS_M = 25_000;
 
@@ -58,8 +60,9 @@ export function getAdminName(
   return adminNames.get([countryCode, ...adminCodes.slice(0, level)].join(".")) ?? null;
 }
 
-export function isCitySection({ featureCode }: GeonamesRecord): boolean {
-  return featureCode === "PPLX";
+export function isCitySection({ featureCode, countryCode }: GeonamesRecord): boolean {
+  // In France, the fifth administrative level is the arrondissement of a city.
+  return featureCode === "PPLX" || (featureCode === "PPLA5" && countryCode === "FR");
 }
 
 /** Levels that name a municipality or more. Below them, a city's sections have codes of their own. */
@@ -88,7 +91,8 @@ export function findParentCity(
 ): GeonamesRecord | null {
   let parent: GeonamesRecord | null = null;
   for (const town of towns) {
-    if (town.population <= (parent?.population ?? 0) || isCitySection(town)) continue;
+    if (town.population <= (parent?.population ?? MIN_CITY_POPULATION) || isCitySection(town))
+      continue;
     const estimatedRadiusM = Math.sqrt(town.population) * CITY_RADIUS_M_PER_SQRT_POPULATION;
     const radiusM = Math.max(MIN_CITY_RADIUS_M, Math.min(MAX_CITY_RADIUS_M, estimatedRadiusM));
     if (mayShareMunicipality(section, town) && getDistanceM(section, town) <= radiusM)

@@ -1,5 +1,6 @@
 import { encodeRegionFile } from "@/services/regions/regionFile";
 import { createRegionIndex } from "@/services/regions/regionIndex";
+import { buildBaseMap } from "./baseMap";
 import { buildBoundaries, readCountryOutlines } from "./boundaries";
 import { writeGeographyFile } from "./files";
 import { readGeonamesRecords } from "./geonames";
@@ -14,3 +15,4 @@ const regionIndex = createRegionIndex(encodeRegionFile(boundaries));
 writeGeographyFile("region_names.json", buildRegionNames(), 2);
 writeGeographyFile("region_boundaries.json", boundaries, 3);
 writeGeographyFile("towns.json", buildTownRows(records, regionIndex), 1);
+writeGeographyFile("base_map.json", buildBaseMap(countryOutlines.values()), 2);

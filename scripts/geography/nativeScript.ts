@@ -5,6 +5,8 @@ import type { CountryCode } from "@/constants/countries";
 interface Alphabet {
   /** Matches a name that uses only this alphabet. */
   pattern: RegExp;
+  /** Letters that foreign or careless spellings drop; they decide between equally close names. */
+  distinctiveLetters: RegExp;
   /** Where the customary romanisation differs from that of any-ascii. Applied in order. */
   romanizations: [RegExp, string][];
 }
@@ -14,6 +16,7 @@ const MAX_RELATIVE_DISTANCE = 0.4;
 
 const GREEK: Alphabet = {
   pattern: /^[Α-ΩΆΈΉΊΌΎΏ][Α-ΩΆΈΉΊΌΎΏά-ώΐ .'’-]+$/,
+  distinctiveLetters: /[ΆΈΉΊΌΎΏάέήίόύώΐ]/g,
   romanizations: [
     [/ο[υύ]/g, "ou"],
     [/(?<=[αε])[υύ](?=[θκξπστφχψ])/g, "f"],
@@ -26,21 +29,22 @@ const GREEK: Alphabet = {
 const ALPHABETS: Partial<Record<CountryCode, Alphabet>> = {
   BG: {
     pattern: /^[А-Я][А-Яа-ъьюя .-]+$/,
-    romanizations: [[/ъ/g, "a"], [/х/g, "h"], [/й/g, "y"], [/щ/g, "sht"], [/ц/g, "ts"]],
+    distinctiveLetters: /[ъщя]/g,
+    romanizations: [[/ия$/, "ia"], [/ъ/g, "a"], [/х/g, "h"], [/й/g, "y"], [/щ/g, "sht"], [/ц/g, "ts"]],
   },
   CY: GREEK,
   GR: GREEK,
   MK: {
     pattern: /^[А-ИК-ШЃЅЈЉЊЌЏ][А-ИК-Ша-ик-шЃЅЈЉЊЌЏѓѕјљњќџ .-]+$/,
+    distinctiveLetters: /[ЃЅЌѓѕќ]/g,
     romanizations: [[/ј/g, "j"], [/ч/g, "c"], [/ш/g, "s"], [/ж/g, "z"], [/ц/g, "c"], [/х/g, "h"]],
   },
   UA: {
-    pattern: /^[А-ЩЮЯҐЄІЇ][А-ЩЮЯҐЄІЇа-щьюяґєії .'’ʼ-]+$/,
+    pattern: /^(?!.*[жчшщ]ь)[А-ЩЮЯҐЄІЇ][А-ЩЮЯҐЄІЇа-щьюяґєії .'’ʼ-]+$/,
+    distinctiveLetters: /[ҐЄІЇґєіїь]/g,
     romanizations: [
       [/г/g, "h"], [/и/g, "y"], [/^є/, "ye"], [/є/g, "ie"], [/[їй]/g, "i"],
       [/^ю/, "yu"], [/ю/g, "iu"], [/^я/, "ya"], [/я/g, "ia"], [/ц/g, "ts"],
-      // Russian alternates lack the soft sign of the Ukrainian suffixes -ськ and -цьк.
-      [/(?<=с|ts)к(?=$|[еаy])/g, "kk"],
     ],
   },
 };
@@ -60,10 +64,6 @@ function romanize(name: string, { romanizations }: Alphabet): string {
   );
 }
 
-function lacksGreekAccent(name: string): boolean {
-  return GREEK.pattern.test(name) && name.normalize("NFD") === name;
-}
-
 /** The alternate in the country's script that romanises closest to `name`; null without one. */
 export function findNativeName(
   name: string,
@@ -79,9 +79,12 @@ export function findNativeName(
     )
     .map((alternate) => ({
       alternate,
-      cost:
-        distance(letters, romanize(alternate, alphabet)) + (lacksGreekAccent(alternate) ? 0.5 : 0),
+      cost: distance(letters, romanize(alternate, alphabet)),
+      distinctiveCount: alternate.match(alphabet.distinctiveLetters)?.length ?? 0,
     }))
-    .sort((first, second) => first.cost - second.cost);
+    .sort(
+      (first, second) =>
+        first.cost - second.cost || second.distinctiveCount - first.distinctiveCount,
+    );
   return best && best.cost <= letters.length * MAX_RELATIVE_DISTANCE ? best.alternate : null;
 }

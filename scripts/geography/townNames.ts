@@ -10,12 +10,13 @@ const ACCENTED_LETTERS: Partial<Record<CountryCode, string>> = {
   LT: "ąčęėįšųūž",
   LV: "āčēģīķļņšūž",
   MD: "ăâîșț",
-  PL: "ąćęłńóśźż",
   RO: "ăâîșț",
 };
 
 const SEARCHABLE_NAME = /^[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{M}\d .'’ʼ/()-]+$/u;
 const AIRPORT_CODE = /^[A-Z\d]{2,5}$/;
+/** Names of a municipality, as in "Gmina Purda", which only repeat the town's name. */
+const MUNICIPALITY_NAME = /^(Comuna|Gmina|Obshhina|Ґміна|Гмина|Община) | Municipality$/;
 /** As in "Zürich (Kreis 11) / Oerlikon". */
 const CITY_PREFIX = /^.+ \(Kreis \d+\) \/ /;
 
@@ -70,7 +71,12 @@ export function getLocalName({ id, name, alternateNames, countryCode }: Geonames
 
 function isSearchable(name: string): boolean {
   // Machine romanisations of Asian and Arabic names are all lowercase.
-  return SEARCHABLE_NAME.test(name) && !AIRPORT_CODE.test(name) && name !== name.toLowerCase();
+  return (
+    SEARCHABLE_NAME.test(name) &&
+    !AIRPORT_CODE.test(name) &&
+    !MUNICIPALITY_NAME.test(name) &&
+    name !== name.toLowerCase()
+  );
 }
 
 /** Other names that people may type. Of names that differ only by case or accents, one is kept. */

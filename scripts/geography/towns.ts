@@ -8,6 +8,17 @@ import { getAltNames, getLocalName } from "./townNames";
 /** A section with this share of its city's population carries the figure of the whole city. */
 const MAX_SECTION_POPULATION_SHARE = 0.8;
 
+/** GeoNames ids of places that carry the population of a larger area which the share misses. */
+const INFLATED_POPULATION_IDS = [
+  2761669, // Weinzierl bei Krems
+  2911287, // Marienthal
+  2638703, // Saint Peters
+  6947756, // Mendip
+  8299617, // High Peak
+  11777624, // Archway
+  3046619, // Parádsasvár
+];
+
 function buildTownRow(
   record: GeonamesRecord,
   parentCity: GeonamesRecord | null,
@@ -25,7 +36,7 @@ function buildTownRow(
     name,
     record.lat,
     record.lon,
-    hasCityPopulation ? 0 : record.population,
+    hasCityPopulation || INFLATED_POPULATION_IDS.includes(record.id) ? 0 : record.population,
     record.countryCode,
     location?.countryCode === record.countryCode ? location.regionId : null,
     district === name ? null : district,
