@@ -6,6 +6,7 @@ import { encodeDetailsFile } from "@/services/places/detailsFile";
 import { encodeOutlinesFile } from "@/services/places/outlinesFile";
 import { createRecordByType } from "@/services/places/placeTypes";
 import { encodePointsFile } from "@/services/places/pointsFile";
+import { encodeSearchIndex } from "@/services/search/searchIndex";
 import { sortByMortonOrder } from "@/services/spatial/pointIndex";
 import { encodeTownsFile } from "@/services/towns/townsFile";
 import type { Town } from "@/types/geography";
@@ -37,6 +38,7 @@ export function encodeDataset(content: DatasetContent): Dataset {
   const places = sortByMortonOrder(content.places);
   const files = new Map<string, Uint8Array>([
     [DATA_FILE_NAMES.towns, encodeTownsFile(towns)],
+    [DATA_FILE_NAMES.search, encodeSearchIndex(towns, places)],
     [DATA_FILE_NAMES.regions, content.regionFile],
     [DATA_FILE_NAMES.coarseBaseMap, encodeBaseMapFile(content.baseMap.coarse)],
     [DATA_FILE_NAMES.fineBaseMap, encodeBaseMapFile(content.baseMap.fine)],

@@ -1,5 +1,6 @@
 import { createPlaceRepository, type PlaceRepository } from "@/services/places/placeRepository";
 import { createRegionIndex, type RegionIndex } from "@/services/regions/regionIndex";
+import { decodeSearchIndex, type SearchIndex } from "@/services/search/searchIndex";
 import { decodeTownsFile, type TownsFile } from "@/services/towns/townsFile";
 import { loadOnce } from "@/utils/memoizeAsync";
 import { DATA_FILE_NAMES, type DataSource } from "./dataSource";
@@ -9,6 +10,7 @@ import { decodeShapeFile, type ShapeFile } from "./shapeFile";
 export interface Repositories {
   places: PlaceRepository;
   loadTowns: () => Promise<TownsFile>;
+  loadSearchIndex: () => Promise<SearchIndex>;
   loadRegionIndex: () => Promise<RegionIndex>;
   loadCoarseBaseMap: () => Promise<ShapeFile>;
   loadFineBaseMap: () => Promise<ShapeFile>;
@@ -25,6 +27,7 @@ export function createRepositories(dataSource: DataSource): Repositories {
   return {
     places: createPlaceRepository(dataSource),
     loadTowns: createLoader(DATA_FILE_NAMES.towns, decodeTownsFile),
+    loadSearchIndex: createLoader(DATA_FILE_NAMES.search, decodeSearchIndex),
     loadRegionIndex: createLoader(DATA_FILE_NAMES.regions, createRegionIndex),
     loadCoarseBaseMap: createLoader(DATA_FILE_NAMES.coarseBaseMap, decodeShapeFile),
     loadFineBaseMap: createLoader(DATA_FILE_NAMES.fineBaseMap, decodeShapeFile),
