@@ -74,5 +74,5 @@ const SUBTYPE_TABLES: Record<PlaceType, TagTable<PlaceSubtype | null>[]> = {
 };
 
 export function getSubtype(tags: Tags, type: PlaceType): PlaceSubtype | undefined {
-  return SUBTYPE_TABLES[type].flatMap((table) => lookUpTags(tags, table) ?? [])[0];
+  return SUBTYPE_TABLES[type].map((table) => lookUpTags(tags, table)).find(Boolean) ?? undefined;
 }

@@ -21,7 +21,7 @@ export function hasFeature(tags: Tags, key: string): boolean {
 
 /** The trimmed, non-empty texts of `keys`, in order. */
 export function getTagTexts(tags: Tags, ...keys: string[]): string[] {
-  return keys.flatMap((key) => tags[key]?.trim() || []);
+  return keys.map((key) => tags[key]?.trim() ?? "").filter((text) => text !== "");
 }
 
 /** Maps a tag key, then its value, to a result. Earlier keys take precedence. */
@@ -29,6 +29,7 @@ export type TagTable<Result> = Record<string, Record<string, Result>>;
 
 export function lookUpTags<Result>(tags: Tags, table: TagTable<Result>): Result | undefined {
   for (const key in table) {
+    if (tags[key] === undefined) continue;
     const results = table[key]!;
     const value = getTagValues(tags, key).find((candidate) => Object.hasOwn(results, candidate));
     if (value !== undefined) return results[value];

@@ -81,6 +81,8 @@ function isAlwaysOpen(hours: OpeningHours, normalized: string): boolean {
 }
 
 function evaluateHours(text: string): CompiledHours {
+  // Parsing dominates the import's run time, so text that cannot compile is not parsed.
+  if (UNCERTAIN_SYNTAX.test(text)) return UNCOMPILED;
   const hours = new OpeningHours(text, HOLIDAY_LOCATION);
   const normalized = hours.prettifyValue();
   if (UNCERTAIN_SYNTAX.test(normalized) || !isParsedWithoutDoubt(hours, normalized)) {
