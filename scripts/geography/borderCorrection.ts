@@ -4,7 +4,7 @@ import type { Ring } from "@/types/geometry";
 import { getBoundsAround } from "@/utils/bounds";
 import { RADIANS_PER_DEGREE } from "@/utils/distance";
 import { containsPoint, getDistanceToRingsM } from "@/utils/polygon";
-import { roundLine, toRectangle } from "./geometry";
+import { roundLine, toRectangle, type Polygons } from "./geometry";
 import type { GeonamesRecord } from "./geonames";
 import { getStatedRegionId, type Subdivision } from "./subdivisions";
 
@@ -12,8 +12,24 @@ import { getStatedRegionId, type Subdivision } from "./subdivisions";
 const MAX_BORDER_ERROR_M = 5000;
 /** Half the side of the square around a town that is assumed to lie in the town's region. */
 const TOWN_RADIUS_M = 1000;
-/** The same for a town on the wrong side of the border, where the border is known to be off. */
-const MISPLACED_TOWN_RADIUS_M = 2000;
+/** Natural Earth's Vienna lies about 2 km too far north: it covers Gerasdorf and misses Liesing. */
+const VIENNA_LAT_OFFSET = -0.018;
+
+/** Moves Vienna (`AT-9`) within Lower Austria (`AT-3`), which surrounds it. */
+export function moveVienna(states: Subdivision[]): Subdivision[] {
+  const vienna = states.find(({ id }) => id === "AT-9")!.polygons;
+  const movedVienna: Polygons = vienna.map((rings) =>
+    rings.map((ring) => ring.map(([lat, lon]) => [lat + VIENNA_LAT_OFFSET, lon])),
+  );
+  return states.map(({ id, polygons }) => {
+    if (id === "AT-9") return { id, polygons: movedVienna };
+    if (id !== "AT-3") return { id, polygons };
+    return {
+      id,
+      polygons: polygonClipping.difference(polygonClipping.union(polygons, vienna), movedVienna),
+    };
+  });
+}
 
 /** For each town, the area that is nearer to it than to any other town. Null for a duplicate. */
 function getVoronoiCells(towns: GeonamesRecord[]): (Ring | null)[] {
@@ -57,7 +73,7 @@ export function correctBorders(
       ? getDistanceToRingsM(statedRings, town) <= MAX_BORDER_ERROR_M
       : getDistanceToRingsM(otherRings, town) <= TOWN_RADIUS_M;
     if (!needsPatch) return [];
-    const square = getBoundsAround(town, isMisplaced ? MISPLACED_TOWN_RADIUS_M : TOWN_RADIUS_M);
+    const square = getBoundsAround(town, TOWN_RADIUS_M);
     const patch = polygonClipping.intersection([cell], toRectangle(square));
     return { regionId, polygons: patch.map((rings) => rings.map((ring) => roundLine(ring, 5))) };
   });

@@ -3,7 +3,7 @@ import { COUNTRY_CODES, type CountryCode } from "@/constants/countries";
 import type { RegionBoundary } from "@/services/regions/regionFile";
 import type { Ring } from "@/types/geometry";
 import { getVertexBounds, intersectsBounds } from "@/utils/bounds";
-import { correctBorders } from "./borderCorrection";
+import { correctBorders, moveVienna } from "./borderCorrection";
 import { readPackageJson } from "./files";
 import {
   enclosesArea,
@@ -15,11 +15,10 @@ import {
   type Polygons,
 } from "./geometry";
 import type { GeonamesRecord } from "./geonames";
-import { readSubdivisions } from "./subdivisions";
+import { readSubdivisions, type Subdivision } from "./subdivisions";
 
 /** Excludes overseas territories. */
 const EUROPE = { south: 27, west: -32, north: 72, east: 41 };
-const NATURAL_EARTH_COUNTRIES: CountryCode[] = ["AT", "GB"];
 
 const MAX_TOLERANCE_M = 100;
 const MIN_TOLERANCE_M = 5;
@@ -57,15 +56,20 @@ export function buildBoundaries(
   countryOutlines: Map<string, Polygons>,
   records: GeonamesRecord[],
 ): RegionBoundary[] {
-  const subdivisionsByCountry = readSubdivisions();
+  const sources = readSubdivisions();
+  const subdivisionsByCountry: Partial<Record<CountryCode, Subdivision[]>> = {
+    ...sources,
+    AT: correctBorders(
+      moveVienna(sources.AT),
+      records.filter(({ countryCode }) => countryCode === "AT"),
+    ),
+    GB: correctBorders(
+      sources.GB,
+      records.filter(({ countryCode }) => countryCode === "GB"),
+    ),
+  };
   return COUNTRY_CODES.flatMap((countryCode) => {
-    const sourceSubdivisions = subdivisionsByCountry[countryCode] ?? [];
-    const subdivisions = NATURAL_EARTH_COUNTRIES.includes(countryCode)
-      ? correctBorders(
-          sourceSubdivisions,
-          records.filter((record) => record.countryCode === countryCode),
-        )
-      : sourceSubdivisions;
+    const subdivisions = subdivisionsByCountry[countryCode] ?? [];
     return [
       {
         countryCode,
