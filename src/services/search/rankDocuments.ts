@@ -115,7 +115,10 @@ export function rankDocuments(options: RankingOptions, spellings: readonly strin
   });
   appendMatches("words", (onMatch) => {
     for (const spelling of spellings) {
-      visitWordMatches(options, [...new Set(spelling.split(" "))].map(findRange), onMatch);
+      const words = [...new Set(spelling.split(" "))];
+      // Initials alone, as in "l a", match thousands of unrelated names and take over a frame.
+      if (words.every((word) => word.length === 1)) continue;
+      visitWordMatches(options, words.map(findRange), onMatch);
     }
   });
   return rankedIds;
