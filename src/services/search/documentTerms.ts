@@ -1,5 +1,4 @@
 import type { Town } from "@/types/geography";
-import type { Place } from "@/types/place";
 import { foldText } from "@/utils/foldText";
 import { ALTERNATE_FLAG, WORD_FLAG } from "./postings";
 import { getSpellings } from "./spellings";
@@ -9,11 +8,10 @@ export interface DocumentTerm {
   flags: number;
 }
 
-export type SearchableTown = Pick<Town, "name" | "altNames" | "district" | "isCityDistrict">;
-export type SearchablePlace = Pick<Place, "name" | "nearestTown">;
-
 /** A dialect name such as "Bé" would be an exact match, above Berlin, for everyone who types "be". */
 const MIN_ALTERNATE_NAME_LENGTH = 3;
+/** A smaller town's alternate names match only from their start, which keeps the index small. */
+const MIN_ALTERNATE_WORDS_POPULATION = 20_000;
 
 /** The first word needs no term, because it is a prefix of the whole name. */
 function getNameTerms(name: string, flags: number): DocumentTerm[] {
@@ -50,7 +48,7 @@ function removeCoveredTerms(terms: DocumentTerm[]): DocumentTerm[] {
 }
 
 /** Short forms count as own names: both halves of "Biel/Bienne", and "Freiburg" im Breisgau. */
-function getOwnNames({ name, altNames }: SearchableTown): string[] {
+function getOwnNames({ name, altNames }: Town): string[] {
   const foldedName = foldText(name);
   return [
     name,
@@ -66,17 +64,22 @@ function getJoinedTerms(name: string): DocumentTerm[] {
     .map((spelling) => ({ term: spelling.replace(" ", ""), flags: ALTERNATE_FLAG }));
 }
 
-export function getTownTerms(town: SearchableTown): DocumentTerm[] {
+function getAlternateTerms({ altNames, population }: Town): DocumentTerm[] {
+  return altNames
+    .filter((name) => name.length >= MIN_ALTERNATE_NAME_LENGTH)
+    .flatMap((name) => getNameTerms(name, ALTERNATE_FLAG))
+    .filter(({ flags }) => !(flags & WORD_FLAG) || population >= MIN_ALTERNATE_WORDS_POPULATION);
+}
+
+export function getTownTerms(town: Town): DocumentTerm[] {
   return removeCoveredTerms([
     ...getOwnNames(town).flatMap((name) => getNameTerms(name, 0)),
-    ...town.altNames
-      .filter((name) => name.length >= MIN_ALTERNATE_NAME_LENGTH)
-      .flatMap((name) => getNameTerms(name, ALTERNATE_FLAG)),
+    ...getAlternateTerms(town),
     ...getJoinedTerms(town.name),
     ...getLocationTerms(town.isCityDistrict ? town.district : null),
   ]);
 }
 
-export function getPlaceTerms({ name, nearestTown }: SearchablePlace): DocumentTerm[] {
-  return removeCoveredTerms([...getNameTerms(name, 0), ...getLocationTerms(nearestTown)]);
+export function getPlaceTerms(name: string, townNames: readonly string[]): DocumentTerm[] {
+  return removeCoveredTerms([...getNameTerms(name, 0), ...townNames.flatMap(getLocationTerms)]);
 }

@@ -1,14 +1,10 @@
-import { COUNTRY_CODES, type CountryCode } from "@/constants/countries";
+import { COUNTRY_CODES } from "@/constants/countries";
 import { decodeSections, encodeSections, type Sections } from "@/services/data/sectionFile";
 import type { PlaceRef } from "@/services/places/pointsFile";
-import type { Coordinates } from "@/types/geometry";
-import {
-  getPlaceTerms,
-  getTownTerms,
-  type DocumentTerm,
-  type SearchablePlace,
-  type SearchableTown,
-} from "./documentTerms";
+import type { Town } from "@/types/geography";
+import type { Place } from "@/types/place";
+import { getDistanceM } from "@/utils/distance";
+import { getPlaceTerms, getTownTerms, type DocumentTerm } from "./documentTerms";
 import { POSTING_FLAG_BITS } from "./postings";
 import { buildTermTable, type TermTable } from "./termTable";
 
@@ -37,7 +33,24 @@ export interface SearchIndex extends Sections<typeof SEARCH_FILE_LAYOUT> {
   placeTerms: TermTable;
 }
 
-type IndexedPlace = SearchablePlace & Coordinates & { countryCode: CountryCode };
+type IndexedPlace = Pick<Place, "name" | "nearestTown" | "lat" | "lon" | "countryCode">;
+
+/** Tells the city district that is a place's `nearestTown` from its namesakes in other cities. */
+const MAX_DISTRICT_DISTANCE_M = 5_000;
+
+/** A place's `nearestTown` and, when that is a city district, the city: people type either. */
+function createTownNamesLookup(towns: readonly Town[]): (place: IndexedPlace) => string[] {
+  const districtsByName = new Map<string | null, Town[]>();
+  for (const town of towns.filter(({ isCityDistrict }) => isCityDistrict)) {
+    districtsByName.set(town.name, [...(districtsByName.get(town.name) ?? []), town]);
+  }
+  return (place) => {
+    const cityName = districtsByName
+      .get(place.nearestTown)
+      ?.find((town) => getDistanceM(place, town) <= MAX_DISTRICT_DISTANCE_M)?.district;
+    return [place.nearestTown, cityName].filter((name) => typeof name === "string");
+  };
+}
 
 function buildDocumentTable(termsByDocument: DocumentTerm[][]): TermTable {
   return buildTermTable(
@@ -52,7 +65,7 @@ function buildDocumentTable(termsByDocument: DocumentTerm[][]): TermTable {
 
 /** `towns` and `places` must be in the order of the towns file and of the points files. */
 export function encodeSearchIndex(
-  towns: readonly SearchableTown[],
+  towns: readonly Town[],
   places: readonly IndexedPlace[],
 ): Uint8Array {
   const rows = COUNTRY_CODES.flatMap((code, countryIndex) =>
@@ -61,7 +74,10 @@ export function encodeSearchIndex(
       .map((place, index) => ({ place, countryIndex, index })),
   ).filter(({ place }) => place.name !== "");
   const townTerms = buildDocumentTable(towns.map(getTownTerms));
-  const placeTerms = buildDocumentTable(rows.map(({ place }) => getPlaceTerms(place)));
+  const getTownNames = createTownNamesLookup(towns);
+  const placeTerms = buildDocumentTable(
+    rows.map(({ place }) => getPlaceTerms(place.name, getTownNames(place))),
+  );
   const toMicrodegrees = (degrees: number) => Math.round(degrees * MICRODEGREES_PER_DEGREE);
   return encodeSections(SEARCH_FILE_LAYOUT, {
     townBlockOffsets: townTerms.blockOffsets,

@@ -1,11 +1,25 @@
 import type { CountryCode } from "@/constants/countries";
 import { createRepositories } from "@/services/data/repositories";
+import type { Town } from "@/types/geography";
 import type { Place } from "@/types/place";
 import { encodeDataset } from "../../../scripts/build/encodeDataset";
 import { MAX_QUERY_LENGTH } from "./searchQuery";
 import { searchText, searchTowns } from "./searchText";
 
 const ORIGIN = { lat: 47, lon: 7.5 };
+
+const SAMPLE_TOWN: Town = {
+  id: "sample-town",
+  name: "Bern",
+  altNames: [],
+  lat: 46.9,
+  lon: ORIGIN.lon,
+  population: 100_000,
+  district: null,
+  isCityDistrict: false,
+  countryCode: "CH",
+  regionId: null,
+};
 
 function createSamplePlace(
   name: string,
@@ -40,29 +54,18 @@ function createSamplePlace(
 
 const { manifest, files } = encodeDataset({
   isSample: true,
-  inputHash: "sample",
   sources: [],
   regionFile: new Uint8Array(),
   baseMap: { coarse: [], fine: [] },
   towns: [
-    {
-      id: "sample-town",
-      name: "Bern",
-      altNames: [],
-      lat: 46.9,
-      lon: ORIGIN.lon,
-      population: 100_000,
-      district: null,
-      isCityDistrict: false,
-      countryCode: "CH",
-      regionId: null,
-    },
+    SAMPLE_TOWN,
+    { ...SAMPLE_TOWN, name: "Nordend", lat: 48, district: "Musterstadt", isCityDistrict: true },
   ],
   places: [
     createSamplePlace("", "CH", 47.3, "Bern"),
     createSamplePlace("Tierklinik West", "CH", 46.95, "Bern"),
     createSamplePlace("Tierklinik Bern", "CH", 46.8, "Bern"),
-    createSamplePlace("Tierklinik Müller", "DE", 48),
+    createSamplePlace("Tierklinik Müller", "DE", 48, "Nordend"),
     createSamplePlace("Bernauer Wiese", "DE", 49),
   ],
 });
@@ -82,6 +85,7 @@ describe("searchText", () => {
     ["bern", ["Bernauer Wiese", "Tierklinik Bern"]],
     ["tierklinik bern", ["Tierklinik Bern", "Tierklinik West"]],
     ["bern tierklinik", ["Tierklinik Bern", "Tierklinik West"]],
+    ["tierklinik musterstadt", ["Tierklinik Müller"]],
     ["mueller", ["Tierklinik Müller"]],
     ["t", []],
   ])("finds the places for %j", async (text, expectedNames) => {
