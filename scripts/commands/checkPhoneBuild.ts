@@ -73,13 +73,12 @@ function findPermissionViolations(): string[] {
 }
 
 function exportBundles(outputDirectory: string): void {
-  runExpo([
-    "export",
-    ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
-    ...["--output-dir", outputDirectory, "--source-maps", "--dump-assetmap"],
-    // The Hermes compiler has no build for Linux on Arm.
-    ...(process.arch === "arm64" ? ["--no-bytecode"] : []),
-  ]);
+  const platformArgs = PLATFORMS.flatMap((platform) => ["--platform", platform]);
+  const args = ["export", ...platformArgs, "--output-dir", outputDirectory];
+  // Shows that Hermes compiles the bundles. Its compiler has no build for Linux on Arm.
+  if (process.arch !== "arm64") runExpo(args);
+  // The source map of bytecode omits JSON modules, so the inspected export is plain JavaScript.
+  runExpo([...args, "--no-bytecode", "--source-maps", "--dump-assetmap"]);
 }
 
 /** Paths are relative to the project root. */
