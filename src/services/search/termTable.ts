@@ -24,7 +24,7 @@ export interface TermRange {
   end: number;
 }
 
-const TERMS_PER_BLOCK = 32;
+const TERMS_PER_BLOCK = 64;
 const FIRST_TEXT_BYTE = 0x20;
 
 /** Greek and Cyrillic letters take one byte instead of UTF-8's two. Other scripts are escaped. */
