@@ -16,7 +16,7 @@ import type { Place } from "@/types/place";
 import { getVertexBounds } from "@/utils/bounds";
 import type { BaseMap } from "./geographyFiles";
 
-export interface DatasetContent extends Pick<Manifest, "isSample" | "inputHash" | "sources"> {
+export interface DatasetContent extends Pick<Manifest, "isSample" | "sources"> {
   places: readonly Place[];
   towns: readonly Town[];
   regionFile: Uint8Array;
@@ -58,7 +58,6 @@ export function encodeDataset(content: DatasetContent): Dataset {
   const manifest: Manifest = {
     formatVersion: DATA_FORMAT_VERSION,
     isSample: content.isSample,
-    inputHash: content.inputHash,
     placeCount: places.length,
     townCount: towns.length,
     countByType: createRecordByType((type) => places.filter((place) => place.type === type).length),

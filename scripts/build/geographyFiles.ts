@@ -22,8 +22,6 @@ export type TownRow = [
   ...altNames: string[],
 ];
 
-export type { BaseMapFeature };
-
 /** Both lists are in drawing order: land, lakes, rivers, borders. */
 export interface BaseMap {
   /** For zoom levels below 6. */

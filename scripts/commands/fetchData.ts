@@ -2,6 +2,7 @@ import { parseArgs } from "node:util";
 import { fetchSources } from "../fetch/fetchSources";
 import { parseCountryCodes } from "../fetch/parseCountryCodes";
 import { PUBLICATIONS } from "../sources/official/publications";
+import { runCommand } from "./runCommand";
 
 const USAGE = `Usage: npm run data:fetch -- --countries CH,LI [options]
 
@@ -13,7 +14,7 @@ const USAGE = `Usage: npm run data:fetch -- --countries CH,LI [options]
 
 OVERPASS_URL overrides the Overpass endpoint. See docs/downloads.md.`;
 
-async function runCommand(): Promise<void> {
+async function fetchData(): Promise<void> {
   const { values, positionals } = parseArgs({
     options: {
       countries: { type: "string", multiple: true, default: [] },
@@ -52,7 +53,4 @@ async function runCommand(): Promise<void> {
   process.exitCode = 1;
 }
 
-runCommand().catch((error: Error) => {
-  console.error(`data:fetch: ${error.message}`);
-  process.exitCode = 1;
-});
+void runCommand("data:fetch", fetchData);

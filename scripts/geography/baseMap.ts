@@ -1,7 +1,8 @@
 import polygonClipping from "polygon-clipping";
 import type { Bounds, Ring, Vertex } from "@/types/geometry";
 import { containsPoint } from "@/utils/polygon";
-import type { BaseMap, BaseMapFeature } from "../build/geographyFiles";
+import type { BaseMapFeature } from "@/services/map/baseMap";
+import type { BaseMap } from "../build/geographyFiles";
 import { MAP_EXTENT, readLakes, readLand, readRivers, selectPolygons } from "./baseMapSources";
 import {
   enclosesArea,

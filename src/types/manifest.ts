@@ -30,8 +30,6 @@ export interface ManifestCountry {
 export interface Manifest {
   formatVersion: number;
   isSample: boolean;
-  /** Hash of the build's inputs, used to detect a stale build. */
-  inputHash: string;
   placeCount: number;
   townCount: number;
   countByType: Record<PlaceType, number>;

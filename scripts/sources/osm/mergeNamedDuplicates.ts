@@ -2,7 +2,7 @@ import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Coordinates } from "@/types/geometry";
 import { getDistanceM } from "@/utils/distance";
 import type { AreaGeometry } from "../areaGeometry";
-import { foldText } from "../values/foldText";
+import { foldText } from "@/utils/foldText";
 import type { ClassifiedObject } from "./osmObject";
 import { classifyTags } from "./tagRules";
 

@@ -1,4 +1,4 @@
-import { foldText } from "./foldText";
+import { foldText } from "@/utils/foldText";
 
 // Patterns match whole words of a name folded by `foldText`; `*` stands for any letters. A bare
 // animal noun is listed only where it is not also a common family, street or brand name.
