@@ -8,7 +8,7 @@ function toCssVariables(colors: ThemeColors): Record<string, string> {
 }
 
 export default {
-  content: [path.join(__dirname, "src/**/*.tsx")],
+  content: [path.join(__dirname, "src/{app,components}/**/*.{ts,tsx}")],
   darkMode: "media",
   presets: [require("nativewind/preset")],
   theme: {

@@ -35,6 +35,7 @@ const LIGHT_COLORS = {
   scrim: "#00000080",
   headerControl: "#00000033",
   userPosition: "#2F7BFF",
+  clusterText: "#111111",
   mapLand: "#F2EFE9",
   mapWater: "#B4D9EE",
   mapBorder: "#B8AFA3",

@@ -1,0 +1,3 @@
+export function CrashScreen(_props: { resetErrorBoundary: () => void }): null {
+  return null;
+}

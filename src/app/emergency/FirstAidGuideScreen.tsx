@@ -1,0 +1,3 @@
+export function FirstAidGuideScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyVetScreen(): null {
+  return null;
+}

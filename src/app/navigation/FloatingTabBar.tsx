@@ -1,0 +1,51 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { LucideIcon } from "lucide-react-native";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import Heart from "lucide-react-native/icons/heart";
+import MapIcon from "lucide-react-native/icons/map";
+import Scale from "lucide-react-native/icons/scale";
+import Siren from "lucide-react-native/icons/siren";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TabBarButton } from "@/components/core/TabBarButton";
+import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from "@/constants/layout";
+import { SHADOWS } from "@/constants/theme";
+import type { TabParams } from "./routes";
+
+const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
+  Map: MapIcon,
+  Rules: Scale,
+  Quiz: GraduationCap,
+  Emergency: Siren,
+  Saved: Heart,
+};
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="tablist"
+      pointerEvents="box-none"
+      className="absolute inset-x-3 flex-row items-end px-2"
+      style={{ bottom: insets.bottom + TAB_BAR_MARGIN }}
+    >
+      <View
+        className="absolute inset-x-0 bottom-0 rounded-sheet bg-surface"
+        style={[SHADOWS.floating, { height: TAB_BAR_HEIGHT }]}
+      />
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        return (
+          <TabBarButton
+            key={route.key}
+            icon={TAB_ICONS[name]}
+            label={t(`tabs.${name}`)}
+            isSelected={state.index === index}
+            onPress={() => navigation.navigate(name, route.params)}
+          />
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import Navigation from "lucide-react-native/icons/navigation";
+import Share from "lucide-react-native/icons/share-2";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { StackScreenProps } from "@/app/navigation/routes";
+import { Button } from "@/components/core/Button";
+import { ButtonRow } from "@/components/core/ButtonRow";
+import { IconButton } from "@/components/core/IconButton";
+import { NoGuaranteeFooter } from "@/components/core/NoGuaranteeFooter";
+import { MyVetToggle } from "@/components/emergency/MyVetToggle";
+import { PlaceExtract } from "@/components/place/PlaceExtract";
+import { PlaceFacts } from "@/components/place/PlaceFacts";
+import { PlaceHeading } from "@/components/place/PlaceHeading";
+import { PlaceLinks } from "@/components/place/PlaceLinks";
+import { PlaceStats } from "@/components/place/PlaceStats";
+import { FavouriteButton } from "@/components/saved/FavouriteButton";
+import { PlaceNote } from "@/components/saved/PlaceNote";
+import { RADII } from "@/constants/theme";
+import { usePlaceActions } from "@/hooks/usePlaceActions";
+
+export function PlaceDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<"PlaceDetail">): ReactElement {
+  const { place } = route.params;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { openDirections, sharePlace } = usePlaceActions();
+
+  return (
+    <View className="flex-1 bg-background">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <PlaceExtract
+            place={place}
+            onShowOnMap={(camera) =>
+              navigation.popTo("Tabs", { screen: "Map", params: { camera } })
+            }
+          />
+          <View
+            className="gap-3 rounded-t-sheet bg-background px-4 pt-5"
+            style={{ marginTop: -RADII.sheet }}
+          >
+            <PlaceHeading place={place} />
+            <PlaceStats place={place} />
+            <ButtonRow>
+              <Button
+                className="grow-[3]"
+                icon={Navigation}
+                label={t("place.directions")}
+                onPress={() => openDirections(place)}
+              />
+              <Button
+                variant="secondary"
+                className="grow"
+                icon={Share}
+                label={t("place.share")}
+                onPress={() => sharePlace(place)}
+              />
+            </ButtonRow>
+            <PlaceFacts place={place} />
+            <PlaceNote key={place.id} place={place} />
+            <MyVetToggle place={place} />
+            <PlaceLinks
+              place={place}
+              onOpenRules={(regionId) => navigation.navigate("RegionRules", { regionId })}
+            />
+            <NoGuaranteeFooter />
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-4 flex-row justify-between"
+        style={{ top: insets.top + 8 }}
+      >
+        <IconButton
+          variant="floating"
+          icon={ArrowLeft}
+          label={t("common.back")}
+          onPress={navigation.goBack}
+        />
+        <FavouriteButton place={place} />
+      </View>
+    </View>
+  );
+}

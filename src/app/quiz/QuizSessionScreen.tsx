@@ -1,0 +1,3 @@
+export function QuizSessionScreen(): null {
+  return null;
+}

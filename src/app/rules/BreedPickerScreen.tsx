@@ -1,0 +1,3 @@
+export function BreedPickerScreen(): null {
+  return null;
+}

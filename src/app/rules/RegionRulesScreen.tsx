@@ -1,0 +1,3 @@
+export function RegionRulesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TownPickerScreen(): null {
+  return null;
+}

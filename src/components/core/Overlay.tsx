@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+interface OverlayProps {
+  /** Called by Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A transparent layer over the whole window that confines screen-reader focus. */
+export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,52 @@
+import Clock from "lucide-react-native/icons/clock";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/core/AppText";
+import { Badge } from "@/components/core/Badge";
+import { Notice } from "@/components/core/Notice";
+import type { Tone } from "@/components/core/tones";
+import { describePlace, getPlaceCaveats, getPlaceTitle } from "@/services/places/placeText";
+import type { Place, PlaceType } from "@/types/place";
+import { DatasetNotice } from "./DatasetNotice";
+import { PLACE_TYPE_ICONS } from "./placeTypeIcons";
+
+const TYPE_TONES: Partial<Record<PlaceType, Tone>> = {
+  offLeash: "success",
+  dogZone: "success",
+  vet: "emergency",
+  leashZone: "warning",
+  wildlifeSanctuary: "warning",
+  noDogZone: "danger",
+};
+
+export function PlaceHeading({ place }: { place: Place }): ReactElement {
+  const { t } = useTranslation();
+  const caveats = getPlaceCaveats(place, t);
+  const tone = TYPE_TONES[place.type] ?? "accent";
+  // Green would promise what a condition may take back.
+  const isQualified = tone === "success" && caveats.length > 0;
+  return (
+    <View className="gap-1.5 px-1">
+      <View className="flex-row flex-wrap gap-1.5">
+        <Badge
+          tone={isQualified ? "neutral" : tone}
+          icon={PLACE_TYPE_ICONS[place.type]}
+          label={t(`placeTypes.${place.type}.name`)}
+        />
+        {caveats.map((caveat) => (
+          <Badge key={caveat} tone="warning" icon={TriangleAlert} label={caveat} />
+        ))}
+        <DatasetNotice />
+      </View>
+      {place.attributes.conditions?.map(({ text }) => (
+        <Notice key={text} icon={Clock} message={text} />
+      ))}
+      <AppText role="heading" preset="title">
+        {getPlaceTitle(place, t)}
+      </AppText>
+      <AppText color="textSecondary">{describePlace(place, t)}</AppText>
+    </View>
+  );
+}

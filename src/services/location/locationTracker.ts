@@ -1,0 +1,64 @@
+import type { LocationService, Position } from "./locationService";
+
+export const LOCATION_TIMEOUT_MS = 8000;
+
+export type LocationStatus =
+  /** The permission has not been read yet. */
+  "checking" | "notAsked" | "locating" | "ready" | "denied" | "switchedOff" | "timedOut";
+
+export interface LocationState {
+  status: LocationStatus;
+  /** Set when `status` is `ready`, and while a refresh is `locating`. Never stored. */
+  position: Position | null;
+}
+
+/** Observable foreground position. The functions never reject. */
+export interface LocationTracker {
+  getState: () => LocationState;
+  subscribe: (listener: () => void) => () => void;
+  /** Takes a new fix if the permission is granted. Never shows a system dialog. */
+  refreshPosition: () => Promise<void>;
+  /** Shows the system dialog, then takes a fix. */
+  requestPosition: () => Promise<void>;
+}
+
+export function createLocationTracker(service: LocationService): LocationTracker {
+  const listeners = new Set<() => void>();
+  let state: LocationState = { status: "checking", position: null };
+  let latestAttemptId = 0;
+
+  async function locateDevice(getPermission: LocationService["getPermission"]): Promise<void> {
+    const attemptId = ++latestAttemptId;
+    const setState = (status: LocationStatus, position: Position | null = null) => {
+      if (attemptId !== latestAttemptId) return;
+      state = { status, position };
+      listeners.forEach((listener) => listener());
+    };
+
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    try {
+      const permission = await getPermission();
+      if (permission !== "granted")
+        return setState(permission === "denied" ? "denied" : "notAsked");
+      setState("locating", state.position);
+      // The platform call can hang. It is not cancelled, so a late fix still arrives below.
+      timer = setTimeout(() => setState("timedOut"), LOCATION_TIMEOUT_MS);
+      if (!(await service.isEnabled())) return setState("switchedOff");
+      setState("ready", await service.getPosition());
+    } catch {
+      setState("timedOut");
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    refreshPosition: () => locateDevice(service.getPermission),
+    requestPosition: () => locateDevice(service.requestPermission),
+  };
+}
