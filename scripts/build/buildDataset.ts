@@ -1,22 +1,15 @@
 import path from "node:path";
 import { encodeRegionFile } from "@/services/regions/regionFile";
 import { createRegionIndex } from "@/services/regions/regionIndex";
-import { sortByMortonOrder } from "@/services/spatial/pointIndex";
-import { findNearestTowns } from "@/services/towns/nearestTowns";
-import { decodeTownsFile, encodeTownsFile } from "@/services/towns/townsFile";
-import type { Town } from "@/types/geography";
 import type { Manifest } from "@/types/manifest";
-import type { Place } from "@/types/place";
 import { importOfficialSources } from "../sources/official/importOfficialSources";
 import { mergeOfficialPlaces } from "../sources/official/mergeOfficialPlaces";
 import { importOsmSources } from "../sources/osm/importOsmSources";
-import type { SourceContext, SourceImport, SourcePlace } from "../sources/sourceTypes";
+import type { SourceContext, SourceImport } from "../sources/sourceTypes";
+import { addNearestTowns } from "./addNearestTowns";
 import { assertReplaceable, writeDataset } from "./datasetDirectory";
 import { encodeDataset } from "./encodeDataset";
 import { readBaseMap, readRegionBoundaries, readTowns } from "./geographyFiles";
-
-/** Past this distance, "near" a town would mislead. */
-const MAX_NEAREST_TOWN_DISTANCE_M = 30_000;
 
 export interface BuildOptions {
   /** Null builds towns, regions and the base map, with no places. */
@@ -39,15 +32,6 @@ function importSources(sourceDirectory: string, context: SourceContext): SourceI
     places: mergeOfficialPlaces(osm.places, official.places, context.countDrop),
     sources: [...osm.sources, ...official.sources],
   };
-}
-
-function addNearestTowns(places: readonly SourcePlace[], towns: readonly Town[]): Place[] {
-  const townsFile = decodeTownsFile(encodeTownsFile(sortByMortonOrder(towns)));
-  return places.map((place) => {
-    const [nearest] = findNearestTowns(townsFile, place, 1);
-    const isNear = nearest && nearest.distanceM <= MAX_NEAREST_TOWN_DISTANCE_M;
-    return { ...place, nearestTown: isNear ? nearest.town.name : null };
-  });
 }
 
 /** Throws on a malformed source, before anything in `outputDirectory` changes. */

@@ -1,5 +1,6 @@
 import { COUNTRY_CODES } from "@/constants/countries";
 import { DATA_FILE_NAMES, getCountryFileName } from "@/services/data/dataSource";
+import { groupBy } from "@/services/data/groupBy";
 import { DATA_FORMAT_VERSION } from "@/services/data/sectionFile";
 import { encodeBaseMapFile } from "@/services/map/baseMap";
 import { encodeDetailsFile } from "@/services/places/detailsFile";
@@ -44,10 +45,12 @@ export function encodeDataset(content: DatasetContent): Dataset {
     [DATA_FILE_NAMES.fineBaseMap, encodeBaseMapFile(content.baseMap.fine)],
   ]);
 
+  const placesByCountry = groupBy(places, (place) => place.countryCode);
+  const placesByType = groupBy(places, (place) => place.type);
   const countries: ManifestCountry[] = [];
   for (const code of COUNTRY_CODES) {
-    const countryPlaces = places.filter((place) => place.countryCode === code);
-    if (countryPlaces.length === 0) continue;
+    const countryPlaces = placesByCountry.get(code);
+    if (!countryPlaces) continue;
     files.set(getCountryFileName("points", code), encodePointsFile(countryPlaces));
     files.set(getCountryFileName("details", code), encodeDetailsFile(countryPlaces));
     files.set(getCountryFileName("outlines", code), encodeOutlinesFile(countryPlaces));
@@ -60,7 +63,7 @@ export function encodeDataset(content: DatasetContent): Dataset {
     isSample: content.isSample,
     placeCount: places.length,
     townCount: towns.length,
-    countByType: createRecordByType((type) => places.filter((place) => place.type === type).length),
+    countByType: createRecordByType((type) => placesByType.get(type)?.length ?? 0),
     countries,
     sources: content.sources,
   };

@@ -1,16 +1,16 @@
 import polyline from "@mapbox/polyline";
+import { strFromU8, strToU8 } from "fflate";
 import Flatbush from "flatbush";
 import type { Bounds, Ring } from "@/types/geometry";
 import { getVertexBounds } from "@/utils/bounds";
+import { BLOB_TABLE_LAYOUT, buildBlobTable, readBlob } from "./blobTable";
 import { decodeSections, encodeSections } from "./sectionFile";
-import { buildStringTable, readString } from "./stringTable";
 
 /** Shapes behind an R-tree. Each record is a JSON pair of polyline-encoded outer and inner rings. */
 const SHAPE_FILE_LAYOUT = {
   tree: "uint8",
   tags: "uint32",
-  offsets: "uint32",
-  bytes: "uint8",
+  ...BLOB_TABLE_LAYOUT,
 } as const;
 
 const COORDINATE_DECIMALS = 6;
@@ -55,12 +55,12 @@ export function encodeShapeFile(shapes: readonly Shape[]): Uint8Array {
   const encodeRings = (rings: Ring[]) =>
     rings.map((ring) => polyline.encode(ring, COORDINATE_DECIMALS));
   const records = shapes.map(({ outerRings, innerRings }) =>
-    JSON.stringify([encodeRings(outerRings), encodeRings(innerRings)]),
+    strToU8(JSON.stringify([encodeRings(outerRings), encodeRings(innerRings)])),
   );
   return encodeSections(SHAPE_FILE_LAYOUT, {
     tree: buildTree(shapes),
     tags: Uint32Array.from(shapes, (shape) => shape.tag),
-    ...buildStringTable(records),
+    ...buildBlobTable(records),
   });
 }
 
@@ -91,7 +91,9 @@ export function decodeShapeFile(bytes: Uint8Array): ShapeFile {
       return matches;
     },
     readRings(shapeIndex) {
-      const [outer, inner] = JSON.parse(readString(sections, shapeIndex)) as [string[], string[]];
+      // Polylines are ASCII, and Latin-1 decoding needs no `TextDecoder`.
+      const text = strFromU8(readBlob(sections, shapeIndex), true);
+      const [outer, inner] = JSON.parse(text) as [string[], string[]];
       return { outerRings: decodeRings(outer), innerRings: decodeRings(inner) };
     },
   };

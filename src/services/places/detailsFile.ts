@@ -1,12 +1,11 @@
 import { createRecordCodec } from "@/services/data/recordCodec";
+import { buildRecordTable, readRecord, RECORD_TABLE_LAYOUT } from "@/services/data/recordTable";
 import { decodeSections, encodeSections } from "@/services/data/sectionFile";
-import { buildStringTable, readString } from "@/services/data/stringTable";
 import type { Place } from "@/types/place";
-import { findPartitionPoint } from "@/utils/binarySearch";
 import { getOsmUrl } from "./osmUrl";
 
-/** One record per place, in the order of the points file. `indexesById` is sorted by place id. */
-const DETAILS_FILE_LAYOUT = { indexesById: "uint32", offsets: "uint32", bytes: "uint8" } as const;
+/** One id hash and one record per place, in the order of the points file. */
+const DETAILS_FILE_LAYOUT = { idHashes: "uint16", ...RECORD_TABLE_LAYOUT } as const;
 
 export type PlaceDetails = Omit<
   Place,
@@ -36,37 +35,43 @@ const { encodeRecord, decodeRecord } = createRecordCodec<PlaceDetails>({
   sourceUrl: "",
 });
 
+/** FNV-1a, folded to 16 bits. A lookup scans the hashes and inflates only the records that match. */
+function hashPlaceId(placeId: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < placeId.length; index++) {
+    hash = Math.imul(hash ^ placeId.charCodeAt(index), 0x01000193);
+  }
+  return (hash ^ (hash >>> 16)) & 0xffff;
+}
+
 /** `places` must be in the order of the points file. */
 export function encodeDetailsFile(places: readonly Place[]): Uint8Array {
   const records = places.map((place) =>
     encodeRecord(place.sourceUrl === getOsmUrl(place.id) ? { ...place, sourceUrl: "" } : place),
   );
-  const indexesById = places
-    .map((_place, index) => index)
-    .sort((first, second) => (places[first]!.id < places[second]!.id ? -1 : 1));
   return encodeSections(DETAILS_FILE_LAYOUT, {
-    indexesById: Uint32Array.from(indexesById),
-    ...buildStringTable(records),
+    idHashes: Uint16Array.from(places, (place) => hashPlaceId(place.id)),
+    ...buildRecordTable(records),
   });
 }
 
 export function decodeDetailsFile(bytes: Uint8Array): DetailsFile {
   const sections = decodeSections(DETAILS_FILE_LAYOUT, bytes);
-  const { indexesById } = sections;
-  const readRecord = (index: number) => decodeRecord(readString(sections, index));
-  return {
-    readDetails(index) {
-      const details = readRecord(index);
-      return { ...details, sourceUrl: details.sourceUrl || (getOsmUrl(details.id) ?? "") };
-    },
-    findIndexById(placeId) {
-      const rank = findPartitionPoint(
-        0,
-        indexesById.length,
-        (at) => readRecord(indexesById[at]!).id < placeId,
-      );
-      const index = indexesById[rank];
-      return index !== undefined && readRecord(index).id === placeId ? index : null;
-    },
-  };
+  const { idHashes } = sections;
+
+  function readDetails(index: number): PlaceDetails {
+    const details = decodeRecord(readRecord(sections, index));
+    details.sourceUrl ||= getOsmUrl(details.id) ?? "";
+    return details;
+  }
+
+  function findIndexById(placeId: string): number | null {
+    const hash = hashPlaceId(placeId);
+    let index = idHashes.indexOf(hash);
+    while (index !== -1 && readDetails(index).id !== placeId)
+      index = idHashes.indexOf(hash, index + 1);
+    return index === -1 ? null : index;
+  }
+
+  return { readDetails, findIndexById };
 }

@@ -1,4 +1,5 @@
 import { COUNTRY_CODES } from "@/constants/countries";
+import { groupBy } from "@/services/data/groupBy";
 import { decodeSections, encodeSections, type Sections } from "@/services/data/sectionFile";
 import type { PlaceRef } from "@/services/places/pointsFile";
 import type { Town } from "@/types/geography";
@@ -40,10 +41,8 @@ const MAX_DISTRICT_DISTANCE_M = 5_000;
 
 /** A place's `nearestTown` and, when that is a city district, the city: people type either. */
 function createTownNamesLookup(towns: readonly Town[]): (place: IndexedPlace) => string[] {
-  const districtsByName = new Map<string | null, Town[]>();
-  for (const town of towns.filter(({ isCityDistrict }) => isCityDistrict)) {
-    districtsByName.set(town.name, [...(districtsByName.get(town.name) ?? []), town]);
-  }
+  const districts = towns.filter((town) => town.isCityDistrict);
+  const districtsByName = groupBy(districts, (town): string | null => town.name);
   return (place) => {
     const cityName = districtsByName
       .get(place.nearestTown)
@@ -68,10 +67,9 @@ export function encodeSearchIndex(
   towns: readonly Town[],
   places: readonly IndexedPlace[],
 ): Uint8Array {
+  const placesByCountry = groupBy(places, (place) => place.countryCode);
   const rows = COUNTRY_CODES.flatMap((code, countryIndex) =>
-    places
-      .filter((place) => place.countryCode === code)
-      .map((place, index) => ({ place, countryIndex, index })),
+    (placesByCountry.get(code) ?? []).map((place, index) => ({ place, countryIndex, index })),
   ).filter(({ place }) => place.name !== "");
   const townTerms = buildDocumentTable(towns.map(getTownTerms));
   const getTownNames = createTownNamesLookup(towns);

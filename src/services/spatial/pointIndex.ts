@@ -3,7 +3,7 @@ import type { Coordinates } from "@/types/geometry";
 import { fromGridPoint, toGridX, toGridY } from "./grid";
 
 /** Points per prefix-sum block. Smaller blocks shorten scans and enlarge the file. */
-export const BLOCK_SIZE = 32;
+export const BLOCK_SIZE = 64;
 
 /**
  * Points in Morton order. The three `block…` arrays are prefix sums with one row per block and one

@@ -1,6 +1,6 @@
 import { createRecordCodec } from "@/services/data/recordCodec";
+import { buildRecordTable, readRecord, RECORD_TABLE_LAYOUT } from "@/services/data/recordTable";
 import { decodeSections, encodeSections, type Sections } from "@/services/data/sectionFile";
-import { buildStringTable, readString } from "@/services/data/stringTable";
 import {
   buildPointIndex,
   getPointCoordinates,
@@ -12,8 +12,7 @@ import type { Town } from "@/types/geography";
 const TOWNS_FILE_LAYOUT = {
   ...POINT_INDEX_LAYOUT,
   populations: "uint32",
-  offsets: "uint32",
-  bytes: "uint8",
+  ...RECORD_TABLE_LAYOUT,
 } as const;
 
 /** Minimum population of each size class. City districts form one more class after these. */
@@ -41,7 +40,7 @@ export function encodeTownsFile(towns: readonly Town[]): Uint8Array {
   return encodeSections(TOWNS_FILE_LAYOUT, {
     ...buildPointIndex(points, CITY_DISTRICT_CLASS + 1),
     populations: Uint32Array.from(towns, (town) => town.population),
-    ...buildStringTable(towns.map(encodeRecord)),
+    ...buildRecordTable(towns.map(encodeRecord)),
   });
 }
 
@@ -51,7 +50,7 @@ export function decodeTownsFile(bytes: Uint8Array): TownsFile {
 
 export function readTown(towns: TownsFile, index: number): Town {
   return {
-    ...decodeRecord(readString(towns, index)),
+    ...decodeRecord(readRecord(towns, index)),
     ...getPointCoordinates(towns, index),
     population: towns.populations[index]!,
     isCityDistrict: towns.types[index] === CITY_DISTRICT_CLASS,
