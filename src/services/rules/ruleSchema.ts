@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { REGION_IDS } from "@/constants/regions";
+import { isBreedId, type BreedId } from "./breedNames";
+import { RULE_LANGUAGES } from "./ruleLanguages";
 
 const textSchema = z.string().trim().min(1);
-const languageCodeSchema = z.string().regex(/^[a-z]{2}$/);
+const languageCodeSchema = z.enum(RULE_LANGUAGES);
 const monthDaySchema = z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
 
 /**
@@ -44,15 +46,15 @@ const breedGroupSchema = z.strictObject({
     .array(z.enum(["ban", "importBan", "permit", "muzzle", "leash", "course", "temperamentTest"]))
     .min(1),
   /** Keys of `content/breeds/en.json`. */
-  breedIds: z.array(textSchema).min(1),
+  breedIds: z.array(z.custom<BreedId>(isBreedId, "Unknown breed id")).min(1),
   /** Set when the measures depend on the dog's papers. */
   pedigree: z.enum(["withPedigree", "withoutPedigree"]).optional(),
 });
 
-/** An empty `groups` array means that the law has no breed list. */
+/** An empty `groups` array with `isComplete` means that the law has no breed list. */
 const breedListSchema = z.strictObject({
   groups: z.array(breedGroupSchema),
-  /** False when the law lists further breeds, so that an absent breed is not confirmed. */
+  /** False when this law or local law lists further breeds, so that an absent breed is not confirmed. */
   isComplete: z.boolean(),
 });
 
@@ -76,7 +78,7 @@ const sharedFields = {
   statute: statuteSchema.nullable(),
   breeds: createFactSchema(breedListSchema),
   /** English, German and each local language, by ISO 639-1 code. */
-  texts: z.record(languageCodeSchema, ruleTextSchema),
+  texts: z.partialRecord(languageCodeSchema, ruleTextSchema),
 };
 
 export const regionRulesSchema = z.strictObject({
@@ -106,3 +108,4 @@ export type NationalRules = z.infer<typeof nationalRulesSchema>;
 export type RuleSeason = z.infer<typeof seasonSchema>;
 export type BreedGroup = z.infer<typeof breedGroupSchema>;
 export type RuleText = z.infer<typeof ruleTextSchema>;
+export type Statute = z.infer<typeof statuteSchema>;
