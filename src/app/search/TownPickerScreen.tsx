@@ -1,3 +1,48 @@
-export function TownPickerScreen(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { StackScreenProps } from "@/app/navigation/routes";
+import { SearchFrame } from "@/components/search/SearchFrame";
+import { TownResultList } from "@/components/search/TownResultList";
+import { useLocation } from "@/context/LocationContext";
+import type { Town } from "@/types/geography";
+
+export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">): ReactElement {
+  const { t } = useTranslation();
+  const { position, setChosenTown } = useLocation();
+  const [text, setText] = useState("");
+  const [isPositionSelected, setIsPositionSelected] = useState(false);
+  const shouldUsePosition = isPositionSelected && position !== null;
+
+  // `chosenTown` is cleared only once a position replaces it, so a failed remedy keeps the origin.
+  useEffect(() => {
+    if (!shouldUsePosition) return;
+    setChosenTown(null);
+    navigation.goBack();
+  }, [shouldUsePosition, setChosenTown, navigation]);
+
+  function selectTown(town: Town): void {
+    setChosenTown(town);
+    navigation.goBack();
+  }
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    // A late fix must not close the screen while the user types.
+    setIsPositionSelected(false);
+  }
+
+  return (
+    <SearchFrame
+      label={t("search.townField")}
+      value={text}
+      onChangeText={changeText}
+      onBack={navigation.goBack}
+    >
+      <TownResultList
+        text={text}
+        onSelectTown={selectTown}
+        onSelectPosition={() => setIsPositionSelected(true)}
+      />
+    </SearchFrame>
+  );
 }

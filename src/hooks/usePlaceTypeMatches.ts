@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { createRecordByType } from "@/services/places/placeTypes";
+import { findMatchingPlaceTypes } from "@/services/search/matchingPlaceTypes";
+import type { PlaceType } from "@/types/place";
+import { foldText } from "@/utils/foldText";
+
+interface PlaceTypeMatches {
+  /** The type whose full name is `text`. */
+  exactType: PlaceType | null;
+  /** Types with a name that `text` matches in part; empty when `exactType` is set. */
+  suggestedTypes: PlaceType[];
+}
+
+/** Matches `text` against the type names of the interface language. */
+export function usePlaceTypeMatches(text: string): PlaceTypeMatches {
+  const { t } = useTranslation();
+  const namesByType = createRecordByType((type): string[] => [
+    t(`placeTypes.${type}.name`),
+    t(`placeTypes.${type}.plural`),
+    ...(type === "offLeash" ? [t("placeSubtypes.dogPark")] : []),
+  ]);
+  const types = findMatchingPlaceTypes(text, namesByType);
+  const exactType = types.find((type) => namesByType[type].map(foldText).includes(foldText(text)));
+  return { exactType: exactType ?? null, suggestedTypes: exactType ? [] : types };
+}
