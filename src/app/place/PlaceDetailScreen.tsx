@@ -20,6 +20,7 @@ import { FavouriteButton } from "@/components/saved/FavouriteButton";
 import { PlaceNote } from "@/components/saved/PlaceNote";
 import { RADII } from "@/constants/theme";
 import { usePlaceActions } from "@/hooks/usePlaceActions";
+import { useScrollIntoView } from "@/hooks/useScrollIntoView";
 
 export function PlaceDetailScreen({
   navigation,
@@ -29,49 +30,60 @@ export function PlaceDetailScreen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { openDirections, sharePlace } = usePlaceActions();
+  const { scrollViewRef, contentRef, targetRef, ...noteScroll } = useScrollIntoView();
 
   return (
     <View className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={noteScroll.onScrollViewLayout}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
         >
-          <PlaceExtract
-            place={place}
-            onShowOnMap={(camera) =>
-              navigation.popTo("Tabs", { screen: "Map", params: { camera } })
-            }
-          />
-          <View
-            className="gap-3 rounded-t-sheet bg-background px-4 pt-5"
-            style={{ marginTop: -RADII.sheet }}
-          >
-            <PlaceHeading place={place} />
-            <PlaceStats place={place} />
-            <ButtonRow>
-              <Button
-                className="grow-[3]"
-                icon={Navigation}
-                label={t("place.directions")}
-                onPress={() => openDirections(place)}
-              />
-              <Button
-                variant="secondary"
-                className="grow"
-                icon={Share}
-                label={t("place.share")}
-                onPress={() => sharePlace(place)}
-              />
-            </ButtonRow>
-            <PlaceFacts place={place} />
-            <PlaceNote key={place.id} place={place} />
-            <MyVetToggle place={place} />
-            <PlaceLinks
+          <View ref={contentRef} collapsable={false}>
+            <PlaceExtract
               place={place}
-              onOpenRules={(regionId) => navigation.navigate("RegionRules", { regionId })}
+              onShowOnMap={(camera) =>
+                navigation.popTo("Tabs", { screen: "Map", params: { camera } })
+              }
             />
-            <NoGuaranteeFooter />
+            <View
+              className="gap-3 rounded-t-sheet bg-background px-4 pt-5"
+              style={{ marginTop: -RADII.sheet }}
+            >
+              <PlaceHeading place={place} />
+              <PlaceStats place={place} />
+              <ButtonRow>
+                <Button
+                  className="grow-[3]"
+                  icon={Navigation}
+                  label={t("place.directions")}
+                  onPress={() => openDirections(place)}
+                />
+                <Button
+                  variant="secondary"
+                  className="grow"
+                  icon={Share}
+                  label={t("place.share")}
+                  onPress={() => sharePlace(place)}
+                />
+              </ButtonRow>
+              <PlaceFacts place={place} />
+              <View ref={targetRef} onLayout={noteScroll.onTargetLayout}>
+                <PlaceNote
+                  key={place.id}
+                  place={place}
+                  onFocusChange={noteScroll.onTargetFocusChange}
+                />
+              </View>
+              <MyVetToggle place={place} />
+              <PlaceLinks
+                place={place}
+                onOpenRules={(regionId) => navigation.navigate("RegionRules", { regionId })}
+              />
+              <NoGuaranteeFooter />
+            </View>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

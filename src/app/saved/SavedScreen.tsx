@@ -1,3 +1,95 @@
-export function SavedScreen(): null {
-  return null;
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { TabScreenProps } from "@/app/navigation/routes";
+import { Card } from "@/components/core/Card";
+import { GradientHeader } from "@/components/core/GradientHeader";
+import { HeaderFrame } from "@/components/core/HeaderFrame";
+import { HeaderScreen } from "@/components/core/HeaderScreen";
+import { Notice } from "@/components/core/Notice";
+import { SkeletonRows } from "@/components/core/SkeletonRows";
+import { LoadError } from "@/components/core/StateMessage";
+import { FavouriteList } from "@/components/saved/FavouriteList";
+import { MissingPlaceDialog, type MissingPlace } from "@/components/saved/MissingPlaceDialog";
+import { SavedEmptyState } from "@/components/saved/SavedEmptyState";
+import { SavedSummary } from "@/components/saved/SavedSummary";
+import { useStore } from "@/context/StorageContext";
+import { useFetchFavouriteLookup } from "@/hooks/useFavouriteLookup";
+import { useFavouriteRemoval } from "@/hooks/useFavouriteRemoval";
+import {
+  FAVOURITES_STORE,
+  sortFavourites,
+  type Favourite,
+} from "@/services/favourites/favouritesStore";
+
+export function SavedScreen({ navigation }: TabScreenProps<"Saved">): ReactElement {
+  const { t } = useTranslation();
+  const { value, status, store } = useStore(FAVOURITES_STORE);
+  const favourites = useMemo(() => sortFavourites(value), [value]);
+  const fetchLookup = useFetchFavouriteLookup();
+  const removeWithUndo = useFavouriteRemoval();
+  const [missingPlace, setMissingPlace] = useState<MissingPlace | null>(null);
+
+  const headerProps = {
+    title: t("saved.title"),
+    subtitle: t("saved.subtitle"),
+    onOpenSettings: () => navigation.navigate("Settings"),
+  };
+
+  async function openFavourite(favourite: Favourite): Promise<void> {
+    const lookup = await fetchLookup(favourite);
+    if (!navigation.isFocused()) return;
+    if (lookup.status === "found") navigation.navigate("PlaceDetail", { place: lookup.place });
+    else setMissingPlace({ favourite, status: lookup.status });
+  }
+
+  if (status === "loading" || favourites.length === 0) {
+    return (
+      <HeaderScreen {...headerProps} isOverlapped={status !== "ready"}>
+        {status === "loading" && <SkeletonRows />}
+        {status === "ready" && <SavedEmptyState onExploreMap={() => navigation.navigate("Map")} />}
+        {status === "readFailed" && (
+          <Card>
+            <LoadError title={t("saved.readFailed")} onRetry={store.synchronize} />
+          </Card>
+        )}
+      </HeaderScreen>
+    );
+  }
+
+  const header = (
+    <>
+      <GradientHeader {...headerProps} />
+      <View className="gap-3 px-4 pb-3">
+        {status === "readFailed" && (
+          <Notice
+            icon={TriangleAlert}
+            message={t("saved.readIncomplete")}
+            action={{ label: t("common.retry"), onPress: store.synchronize }}
+          />
+        )}
+        <SavedSummary favourites={favourites} />
+      </View>
+    </>
+  );
+
+  return (
+    <HeaderFrame>
+      <FavouriteList
+        favourites={favourites}
+        header={header}
+        onOpen={openFavourite}
+        onDelete={removeWithUndo}
+      />
+      {missingPlace && (
+        <MissingPlaceDialog
+          {...missingPlace}
+          onRetry={openFavourite}
+          onDelete={removeWithUndo}
+          onClose={() => setMissingPlace(null)}
+        />
+      )}
+    </HeaderFrame>
+  );
 }

@@ -19,6 +19,8 @@ export interface StoreSnapshot<Value> {
   value: Value;
   /** `readFailed`: stored entries may be missing from `value`; they are kept in storage. */
   status: "loading" | "ready" | "readFailed";
+  /** True while `value` holds updates that failed to be written. */
+  hasWriteError: boolean;
 }
 
 /** Part of the stored format: changing it would move entries to other keys. */
@@ -59,10 +61,11 @@ export class PersistentStore<Value extends Entries> {
 
   /** Reads unread keys and writes unsaved updates. Resolves to false when any of that failed. */
   synchronize = async (): Promise<boolean> => {
-    const outcomes = await Promise.allSettled(this.shards.map((shard) => shard.synchronize()));
+    const outcomes = await Promise.all(this.shards.map((shard) => shard.synchronize()));
     this.hasTriedRead = true;
-    if (this.snapshot.status !== "ready") this.publishSnapshot();
-    return outcomes.every((outcome) => outcome.status === "fulfilled");
+    const { status, hasWriteError } = this.snapshot;
+    if (status !== "ready" || hasWriteError !== this.hasWriteError()) this.publishSnapshot();
+    return outcomes.every(Boolean);
   };
 
   /**
@@ -89,13 +92,20 @@ export class PersistentStore<Value extends Entries> {
 
   private async commitUpdates(): Promise<void> {
     this.publishSnapshot();
-    if (!(await this.synchronize())) this.onWriteError();
+    await this.synchronize();
+    // A shard that is unreadable but has no updates is not a write error.
+    if (this.snapshot.hasWriteError) this.onWriteError();
+  }
+
+  private hasWriteError(): boolean {
+    return this.shards.some((shard) => shard.hasWriteError);
   }
 
   private createSnapshot(): StoreSnapshot<Value> {
     const value = Object.assign({}, ...this.shards.map((shard) => shard.value)) as Value;
-    if (this.shards.every((shard) => shard.isRead)) return { value, status: "ready" };
-    return { value, status: this.hasTriedRead ? "readFailed" : "loading" };
+    const unreadStatus = this.hasTriedRead ? "readFailed" : "loading";
+    const status = this.shards.every((shard) => shard.isRead) ? "ready" : unreadStatus;
+    return { value, status, hasWriteError: this.hasWriteError() };
   }
 
   private publishSnapshot(): void {

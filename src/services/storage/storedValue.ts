@@ -11,10 +11,14 @@ import type { KeyValueStorage } from "./keyValueStorage";
 export class StoredValue<Value extends Entries> {
   value: Value;
   isRead = false;
+  /** True when the last `synchronize` failed and left updates unsaved. */
+  hasWriteError = false;
 
   private pendingUpdates: ((value: Value) => Value)[] = [];
   private isDirty = false;
-  private queue: Promise<void> = Promise.resolve();
+  /** Stored text that failed validation and has not been replaced yet. */
+  private corruptText: string | null = null;
+  private queue = Promise.resolve(true);
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -31,23 +35,26 @@ export class StoredValue<Value extends Entries> {
     if (!this.isRead) this.pendingUpdates.push(applyUpdate);
   }
 
-  /** Reads the key if that is still due, then writes unsaved updates. Rejects when either fails. */
-  synchronize(): Promise<void> {
-    const result = this.queue.then(async () => {
-      if (!this.isRead) await this.readValue();
-      if (this.isDirty) await this.writeValue();
+  /** Reads the key if that is still due, then writes unsaved updates. Resolves to false on failure. */
+  synchronize(): Promise<boolean> {
+    this.queue = this.queue.then(async () => {
+      try {
+        if (!this.isRead) await this.readValue();
+        if (this.isDirty || this.corruptText !== null) await this.writeValue();
+        this.hasWriteError = false;
+        return true;
+      } catch {
+        this.hasWriteError = this.isDirty;
+        return false;
+      }
     });
-    this.queue = result.catch(() => undefined);
-    return result;
+    return this.queue;
   }
 
   private async readValue(): Promise<void> {
     const text = (await this.storage.getItem(this.key)) ?? "{}";
     const { value, isIntact } = parseEntries(text, this.schema);
-    if (!isIntact) {
-      await this.backUpText(text);
-      this.isDirty = true;
-    }
+    if (!isIntact) this.corruptText = text;
     this.value = this.pendingUpdates.reduce((current, applyUpdate) => applyUpdate(current), value);
     this.pendingUpdates = [];
     this.isRead = true;
@@ -64,8 +71,10 @@ export class StoredValue<Value extends Entries> {
   }
 
   private async writeValue(): Promise<void> {
+    if (this.corruptText !== null) await this.backUpText(this.corruptText);
     const writtenValue = this.value;
     await this.storage.setItem(this.key, serializeEntries(writtenValue));
+    this.corruptText = null;
     this.isDirty = this.value !== writtenValue;
   }
 }
