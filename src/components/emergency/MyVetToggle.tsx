@@ -1,5 +1,38 @@
+import Star from "lucide-react-native/icons/star";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { RowGroup } from "@/components/core/Card";
+import { IconTile } from "@/components/core/IconTile";
+import { ListRow } from "@/components/core/ListRow";
+import { Toggle } from "@/components/core/Toggle";
+import { useMyVet } from "@/hooks/useMyVet";
+import { getPlaceTitle } from "@/services/places/placeText";
 import type { Place } from "@/types/place";
 
-export function MyVetToggle(_props: { place: Place }): null {
-  return null;
+/** Marks a vet as the user's own; renders nothing for other place types. */
+export function MyVetToggle({ place }: { place: Place }): ReactElement | null {
+  const { t } = useTranslation();
+  const { myVet, status, replaceMyVet } = useMyVet();
+  if (place.type !== "vet" || status === "loading") return null;
+
+  const { id, lat, lon, phone } = place;
+  const isMyVet = myVet?.place?.id === id;
+  const markedVet = { name: getPlaceTitle(place, t), phone, place: { id, lat, lon } };
+  return (
+    <RowGroup>
+      <ListRow
+        role="switch"
+        aria-checked={isMyVet}
+        title={t("emergency.myVet.title")}
+        subtitle={
+          myVet && !isMyVet
+            ? t("emergency.myVet.replaces", { name: myVet.name })
+            : t("emergency.myVet.purpose")
+        }
+        leading={<IconTile icon={Star} tone="emergency" />}
+        trailing={<Toggle isOn={isMyVet} />}
+        onPress={() => replaceMyVet(isMyVet ? undefined : markedVet)}
+      />
+    </RowGroup>
+  );
 }
