@@ -24,7 +24,7 @@ export interface Question extends QuestionMetadata, QuestionText {}
 type QuestionTexts = Record<string, QuestionText>;
 
 // Metro resolves only literal paths. The thunks defer evaluation, so startup loads no language.
-const TEXT_LOADERS: Partial<Record<Language, () => QuestionTexts>> = {
+const TEXT_LOADERS: Record<Language, () => QuestionTexts> = {
   en: () => require("@content/quiz/en.json"),
   de: () => require("@content/quiz/de.json"),
   fr: () => require("@content/quiz/fr.json"),
@@ -44,9 +44,9 @@ export function listQuestionMetadata(): readonly QuestionMetadata[] {
 
 /** Returns every question in `language`, or in English where its translation is missing. */
 export function listQuestions(language: Language): Question[] {
-  const texts = TEXT_LOADERS[language]?.() ?? {};
+  const texts = TEXT_LOADERS[language]();
   return listQuestionMetadata().map(({ id, area, correctIndex }) => {
-    const { text, options, explanation } = texts[id] ?? TEXT_LOADERS[FALLBACK_LANGUAGE]!()[id]!;
+    const { text, options, explanation } = texts[id] ?? TEXT_LOADERS[FALLBACK_LANGUAGE]()[id]!;
     return { id, area, text, options, correctIndex, explanation };
   });
 }
