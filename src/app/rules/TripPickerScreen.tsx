@@ -1,3 +1,36 @@
-export function TripPickerScreen(): null {
-  return null;
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { StackScreenProps } from "@/app/navigation/routes";
+import { Button } from "@/components/core/Button";
+import { RegionList } from "@/components/rules/RegionList";
+import type { RegionId } from "@/constants/regions";
+
+export function TripPickerScreen({ navigation }: StackScreenProps<"TripPicker">): ReactElement {
+  const { t } = useTranslation();
+  const [regionIds, setRegionIds] = useState<RegionId[]>([]);
+  const isEmpty = regionIds.length === 0;
+
+  function toggleRegion(regionId: RegionId): void {
+    setRegionIds((ids) =>
+      ids.includes(regionId) ? ids.filter((id) => id !== regionId) : [...ids, regionId],
+    );
+  }
+
+  return (
+    <RegionList
+      selectedIds={regionIds}
+      hint={t("rules.trip.pickHint")}
+      action={
+        <Button
+          disabled={isEmpty}
+          label={
+            isEmpty ? t("rules.trip.showNone") : t("rules.trip.show", { count: regionIds.length })
+          }
+          onPress={() => navigation.navigate("Trip", { regionIds })}
+        />
+      }
+      onSelect={toggleRegion}
+      onBack={navigation.goBack}
+    />
+  );
 }

@@ -1,8 +1,7 @@
+import type { Language } from "@/constants/languages";
 import { isInSeason } from "@/services/time/periods";
 import type { Season } from "@/types/place";
 import type { RegionRules, RuleSeason } from "./ruleSchema";
-
-export const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 /** Null when the region has no season or the season is unknown. */
 export function getBreedingSeason(rules: RegionRules): RuleSeason | null {
@@ -22,4 +21,15 @@ export function getSeasonState(rules: RegionRules, monthDay: string): "active" |
 export function isMonthInSeason(season: Season, monthNumber: number): boolean {
   const month = String(monthNumber).padStart(2, "0");
   return isInSeason(season, `${month}-01`) || season.start.startsWith(month);
+}
+
+/** January first. Taken from the full name, since the narrow form is a digit in Czech. */
+export function getMonthInitials(language: Language): string[] {
+  const format = new Intl.DateTimeFormat(language, { month: "long", timeZone: "UTC" });
+  return Array.from({ length: 12 }, (_item, monthIndex) =>
+    format
+      .format(Date.UTC(2024, monthIndex, 15))
+      .charAt(0)
+      .toUpperCase(),
+  );
 }
