@@ -18,7 +18,7 @@ import { useDependencies } from "./DependenciesContext";
 import { useRequiredContext } from "./useRequiredContext";
 
 interface LocationContextValue
-  extends LocationState, Pick<LocationTracker, "refreshPosition" | "requestPosition"> {
+  extends LocationState, Omit<LocationTracker, "getState" | "subscribe"> {
   /** The town that the user picked in place of a position. Never stored. */
   chosenTown: Town | null;
   setChosenTown: (town: Town | null) => void;
@@ -42,8 +42,15 @@ export function LocationProvider({ children }: { children: ReactNode }): ReactEl
   }, [tracker]);
 
   const value = useMemo(() => {
-    const { refreshPosition, requestPosition } = tracker;
-    return { ...state, refreshPosition, requestPosition, chosenTown, setChosenTown };
+    const { refreshPosition, refreshPrecisePosition, requestPosition } = tracker;
+    return {
+      ...state,
+      refreshPosition,
+      refreshPrecisePosition,
+      requestPosition,
+      chosenTown,
+      setChosenTown,
+    };
   }, [state, tracker, chosenTown]);
 
   return <LocationContext value={value}>{children}</LocationContext>;

@@ -7,7 +7,7 @@ import {
   type LocationObject,
 } from "expo-location";
 import { Platform } from "react-native";
-import type { LocationService, Position } from "@/services/location/locationService";
+import type { FixQuality, LocationService, Position } from "@/services/location/locationService";
 
 const MAX_FIX_AGE_MS = 2 * 60_000;
 
@@ -23,11 +23,12 @@ function isFixCurrent({ coords, timestamp }: LocationObject): boolean {
   return Date.now() - timestamp <= (isApproximate ? MAX_APPROXIMATE_FIX_AGE_MS : MAX_FIX_AGE_MS);
 }
 
-async function getPosition(): Promise<Position> {
+async function getPosition(quality: FixQuality = "quick"): Promise<Position> {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     const fix = await getCurrentPositionAsync({
       // Below `High`, Android rarely uses GPS and finds nothing offline. At `High`, iOS is slow.
-      accuracy: Platform.OS === "android" ? Accuracy.High : Accuracy.Balanced,
+      accuracy:
+        Platform.OS === "android" || quality === "precise" ? Accuracy.High : Accuracy.Balanced,
       mayShowUserSettingsDialog: false,
     });
     if (isFixCurrent(fix)) {

@@ -8,6 +8,9 @@ export interface Position extends Coordinates {
 /** An approximate permission counts as `granted`. */
 export type LocationPermission = "granted" | "denied" | "undetermined";
 
+/** A `precise` fix can take several seconds longer than a `quick` one. */
+export type FixQuality = "quick" | "precise";
+
 export interface LocationService {
   /** Never shows a system dialog. */
   getPermission: () => Promise<LocationPermission>;
@@ -16,5 +19,5 @@ export interface LocationService {
   /** False when location is switched off for the whole device. */
   isEnabled: () => Promise<boolean>;
   /** May reject, or never settle. */
-  getPosition: () => Promise<Position>;
+  getPosition: (quality?: FixQuality) => Promise<Position>;
 }

@@ -1,4 +1,4 @@
-import type { LocationService, Position } from "./locationService";
+import type { FixQuality, LocationService, Position } from "./locationService";
 
 export const LOCATION_TIMEOUT_MS = 8000;
 
@@ -18,6 +18,7 @@ export interface LocationTracker {
   subscribe: (listener: () => void) => () => void;
   /** Takes a new fix if the permission is granted. Never shows a system dialog. */
   refreshPosition: () => Promise<void>;
+  refreshPrecisePosition: () => Promise<void>;
   /** Shows the system dialog, then takes a fix. */
   requestPosition: () => Promise<void>;
 }
@@ -27,7 +28,10 @@ export function createLocationTracker(service: LocationService): LocationTracker
   let state: LocationState = { status: "checking", position: null };
   let latestAttemptId = 0;
 
-  async function locateDevice(getPermission: LocationService["getPermission"]): Promise<void> {
+  async function locateDevice(
+    getPermission: LocationService["getPermission"],
+    quality: FixQuality,
+  ): Promise<void> {
     const attemptId = ++latestAttemptId;
     const setState = (status: LocationStatus, position: Position | null = null) => {
       if (attemptId !== latestAttemptId) return;
@@ -38,13 +42,15 @@ export function createLocationTracker(service: LocationService): LocationTracker
     let timer: ReturnType<typeof setTimeout> | undefined;
     try {
       const permission = await getPermission();
-      if (permission !== "granted")
-        return setState(permission === "denied" ? "denied" : "notAsked");
+      if (permission === "undetermined") return setState("notAsked");
+      // iOS also reports `denied` when location is switched off for the whole device.
+      if (permission === "denied")
+        return setState((await service.isEnabled()) ? "denied" : "switchedOff");
       setState("locating", state.position);
       // The platform call can hang. It is not cancelled, so a late fix still arrives below.
       timer = setTimeout(() => setState("timedOut"), LOCATION_TIMEOUT_MS);
       if (!(await service.isEnabled())) return setState("switchedOff");
-      setState("ready", await service.getPosition());
+      setState("ready", await service.getPosition(quality));
     } catch {
       setState("timedOut");
     } finally {
@@ -58,7 +64,8 @@ export function createLocationTracker(service: LocationService): LocationTracker
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    refreshPosition: () => locateDevice(service.getPermission),
-    requestPosition: () => locateDevice(service.requestPermission),
+    refreshPosition: () => locateDevice(service.getPermission, "quick"),
+    refreshPrecisePosition: () => locateDevice(service.getPermission, "precise"),
+    requestPosition: () => locateDevice(service.requestPermission, "quick"),
   };
 }
