@@ -1,3 +1,4 @@
+import "./src/global.css";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { App } from "@/App";

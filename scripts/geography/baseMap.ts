@@ -1,9 +1,9 @@
 import polygonClipping from "polygon-clipping";
 import type { Bounds, Ring, Vertex } from "@/types/geometry";
 import { containsPoint } from "@/utils/polygon";
-import type { BaseMapFeature } from "@/services/map/baseMap";
+import { BASE_MAP_BOUNDS, type BaseMapFeature } from "@/services/map/baseMap";
 import type { BaseMap } from "../build/geographyFiles";
-import { MAP_EXTENT, readLakes, readLand, readRivers, selectPolygons } from "./baseMapSources";
+import { readLakes, readLand, readRivers, selectPolygons } from "./baseMapSources";
 import {
   enclosesArea,
   getLineLengthM,
@@ -51,17 +51,17 @@ function clipPolygons(polygons: Polygons, bounds: Bounds): Polygons {
 }
 
 function getTileKey([lat, lon]: Vertex): string {
-  const row = Math.floor((lat - MAP_EXTENT.south) / TILE_DEGREES);
-  const column = Math.floor((lon - MAP_EXTENT.west) / TILE_DEGREES);
+  const row = Math.floor((lat - BASE_MAP_BOUNDS.south) / TILE_DEGREES);
+  const column = Math.floor((lon - BASE_MAP_BOUNDS.west) / TILE_DEGREES);
   return `${row},${column}`;
 }
 
 function cutLandIntoTiles(land: Polygons): Map<string, Ring[]> {
   const tiles = new Map<string, Ring[]>();
-  for (let south = MAP_EXTENT.south; south < MAP_EXTENT.north; south += TILE_DEGREES) {
+  for (let south = BASE_MAP_BOUNDS.south; south < BASE_MAP_BOUNDS.north; south += TILE_DEGREES) {
     const north = south + TILE_DEGREES;
-    const tileRow = clipPolygons(land, { ...MAP_EXTENT, south, north });
-    for (let west = MAP_EXTENT.west; west < MAP_EXTENT.east; west += TILE_DEGREES) {
+    const tileRow = clipPolygons(land, { ...south, north });
+    for (let west = BASE_MAP_BOUNDS.west; west < BASE_MAP_BOUNDS.east; west += TILE_DEGREES) {
       const east = west + TILE_DEGREES;
       const rings = clipPolygons(tileRow, { south, west, north, east })
         .flat()
@@ -103,7 +103,7 @@ function buildFineLines(kind: BaseMapFeature["kind"], lines: Vertex[][]): BaseMa
 }
 
 export function buildBaseMap(countryOutlines: Iterable<Polygons>): BaseMap {
-  const land = clipPolygons(readLand(), MAP_EXTENT);
+  const land = clipPolygons(readLand(), BASE_MAP_BOUNDS);
   const lakes = readLakes();
   const rivers = readRivers();
   const landTiles = cutLandIntoTiles(simplifyPolygons(land, FINE));

@@ -1,6 +1,7 @@
+import { BASE_MAP_BOUNDS } from "@/services/map/baseMap";
 import type { Vertex } from "@/types/geometry";
 import { containsCoordinates } from "@/utils/bounds";
-import { MAP_EXTENT, selectPolygons } from "./baseMapSources";
+import { selectPolygons } from "./baseMapSources";
 import { simplifyLine, toCoordinates, type Polygons } from "./geometry";
 
 const OUTLINE_TOLERANCE_M = 100;
@@ -49,11 +50,13 @@ export function findLandBorders(
   }
 
   for (const polygons of countryOutlines) {
-    const lines = selectPolygons(polygons, MAP_EXTENT)
+    const lines = selectPolygons(polygons, BASE_MAP_BOUNDS)
       .flat()
       .map((ring) => sampleLine(simplifyLine(ring, OUTLINE_TOLERANCE_M)))
       .flatMap((line) =>
-        splitIntoRuns(line, (vertex) => containsCoordinates(MAP_EXTENT, toCoordinates(vertex))),
+        splitIntoRuns(line, (vertex) =>
+          containsCoordinates(BASE_MAP_BOUNDS, toCoordinates(vertex)),
+        ),
       );
     borders.push(...lines.flatMap((line) => splitIntoRuns(line, isLandBorder)));
     for (const vertex of lines.flat()) visitedCells.add(getCellKey(vertex));

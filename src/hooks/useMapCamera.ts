@@ -5,7 +5,7 @@ import { useSetMapCenter } from "@/context/MapCenterContext";
 import { EUROPE_CAMERA } from "@/services/map/camera";
 import type { Camera } from "@/types/map";
 
-const POSITION_ZOOM = 14;
+const POSITION_ZOOM = 15;
 
 interface MapCameraState {
   mapRef: RefObject<MapHandle | null>;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 interface OverlayProps {
@@ -13,7 +13,12 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        {/* Takes the initial keyboard focus, which would otherwise scroll to a sheet that is still off screen. */}
+        <View tabIndex={-1} className="flex-1 outline-none">
+          {children}
+        </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

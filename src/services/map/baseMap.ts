@@ -1,6 +1,9 @@
 import { encodeShapeFile, type ShapeFile } from "@/services/data/shapeFile";
 import type { Bounds, Vertex } from "@/types/geometry";
 
+/** The area that the base map covers. */
+export const BASE_MAP_BOUNDS: Bounds = { south: 20, west: -35, north: 82, east: 60 };
+
 /** In drawing order. An index in this array is the shape tag in the base map files. */
 export const BASE_MAP_LAYERS = ["land", "lake", "river", "border"] as const;
 

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Formatters } from "@/services/i18n/formatters";
 import type { Place } from "@/types/place";
+import { isRestrictiveType } from "./placeTypes";
 
 const DETAIL_SEPARATOR = " · ";
 
@@ -39,8 +40,9 @@ export function getPlaceSummary(place: Place, t: TFunction, { formatArea }: Form
 
 function getLeadSentence({ type, attributes }: Place, t: TFunction): string {
   if (attributes.notForDogs) return t("description.notForDogs");
-  // The type's own sentence would state as unconditional what the source limits.
-  if (attributes.conditions) return t("description.conditional");
+  // The type's own sentence would promise what a condition may take back.
+  if (attributes.conditions && !isRestrictiveType(type)) return t("description.conditional");
+  if (attributes.conditions) return t("description.conditionalRestriction");
   if (attributes.outsideOnly) return t("description.outsideOnly");
   return t(`placeTypes.${type}.description`);
 }

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
 import { useRepositories } from "@/context/DataContext";
 import { useTheme } from "@/hooks/useTheme";
-import { findLayerRings, type BaseMapLayer } from "@/services/map/baseMap";
+import { BASE_MAP_BOUNDS, findLayerRings, type BaseMapLayer } from "@/services/map/baseMap";
 import { getCameraBounds } from "@/services/map/camera";
 import { createGridPathData, createPathData, createProjection } from "@/services/map/svgPaths";
 import type { Camera, MapSize } from "@/types/map";
@@ -47,11 +47,14 @@ export const BaseMapPaths = memo(function BaseMapPaths({
 
   const bounds = getCameraBounds(camera, size);
   const project = createProjection(camera, size);
+  // Beyond the base map, the neutral background shows instead of a sea that is not there.
+  const [left, top] = project([BASE_MAP_BOUNDS.north, BASE_MAP_BOUNDS.west]);
+  const [right, bottom] = project([BASE_MAP_BOUNDS.south, BASE_MAP_BOUNDS.east]);
   const getPathData = (layer: BaseMapLayer) =>
     createPathData(findLayerRings(baseMap, layer, bounds), project);
   return (
     <>
-      <Rect width={size.width} height={size.height} fill={colors.mapWater} />
+      <Rect x={left} y={top} width={right - left} height={bottom - top} fill={colors.mapWater} />
       <Path d={getPathData("land")} fill={colors.mapLand} fillRule="evenodd" />
       <Path d={getPathData("lake")} fill={colors.mapWater} fillRule="evenodd" />
       <Path

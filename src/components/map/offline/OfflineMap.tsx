@@ -84,14 +84,12 @@ export function OfflineMap({
               />
             </Svg>
           </MapAnchor>
-          <TownLabels camera={camera} drawnCamera={drawnCamera} drawnSize={drawnSize} />
-          {props.userPosition && (
-            <MapAnchor camera={camera} coordinates={props.userPosition} size={USER_POSITION_FRAME}>
-              <View accessible role="img" aria-label={t("map.yourPosition")}>
-                <UserPositionDot />
-              </View>
-            </MapAnchor>
-          )}
+          <TownLabels
+            camera={camera}
+            drawnCamera={drawnCamera}
+            drawnSize={drawnSize}
+            markers={props.markers}
+          />
           {props.markers.map((marker) => (
             <OfflineMarker
               key={marker.key}
@@ -100,6 +98,13 @@ export function OfflineMap({
               onPress={props.onMarkerPress}
             />
           ))}
+          {props.userPosition && (
+            <MapAnchor camera={camera} coordinates={props.userPosition} size={USER_POSITION_FRAME}>
+              <View pointerEvents="none" accessible role="img" aria-label={t("map.yourPosition")}>
+                <UserPositionDot />
+              </View>
+            </MapAnchor>
+          )}
         </View>
       </GestureDetector>
 
@@ -114,7 +119,11 @@ export function OfflineMap({
             <IconButton icon={Plus} label={t("map.zoomIn")} onPress={() => changeZoom(1)} />
           </View>
         )}
-        <View aria-hidden pointerEvents="none" className="flex-row items-end gap-2">
+        <View
+          aria-hidden
+          pointerEvents="none"
+          className="flex-row items-end gap-2 rounded bg-mapLand px-1 pb-0.5"
+        >
           <ScaleBar camera={drawnCamera} />
           <AppText preset="tab" color="textSecondary" allowFontScaling={false}>
             {t("map.credit")}

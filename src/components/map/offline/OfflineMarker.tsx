@@ -17,27 +17,34 @@ interface OfflineMarkerProps {
   onPress?: (marker: MapMarker) => void;
 }
 
+function MarkerSymbol({ marker }: { marker: MapMarker }): ReactElement {
+  if (marker.kind === "cluster") return <ClusterBubble count={marker.count} />;
+  return (
+    <View
+      className="m-auto h-9 w-9 items-center justify-center rounded-full border-2 border-onFill"
+      style={[SHADOWS.marker, { backgroundColor: PLACE_TYPE_FILLS[marker.type] }]}
+    >
+      <Icon icon={PLACE_TYPE_ICONS[marker.type]} color="onFill" size={18} />
+    </View>
+  );
+}
+
 function MarkerView({ camera, marker, onPress }: OfflineMarkerProps): ReactElement {
   const getMarkerLabel = useMarkerLabel();
   return (
     <MapAnchor camera={camera} coordinates={marker} size={MARKER_SIZE}>
-      <Pressable
-        role="button"
-        aria-label={getMarkerLabel(marker)}
-        onPress={() => onPress?.(marker)}
-        className="flex-1 items-center justify-center active:opacity-70"
-      >
-        {marker.kind === "cluster" ? (
-          <ClusterBubble count={marker.count} />
-        ) : (
-          <View
-            className="h-9 w-9 items-center justify-center rounded-full border-2 border-onFill"
-            style={[SHADOWS.marker, { backgroundColor: PLACE_TYPE_FILLS[marker.type] }]}
-          >
-            <Icon icon={PLACE_TYPE_ICONS[marker.type]} color="onFill" size={18} />
-          </View>
-        )}
-      </Pressable>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={getMarkerLabel(marker)}
+          onPress={() => onPress(marker)}
+          className="flex-1 active:opacity-70"
+        >
+          <MarkerSymbol marker={marker} />
+        </Pressable>
+      ) : (
+        <MarkerSymbol marker={marker} />
+      )}
     </MapAnchor>
   );
 }

@@ -21,10 +21,9 @@ export function OutlinePaths({ outlines, project }: OutlinePathsProps): ReactEle
       fillOpacity={0.16}
       fillRule="evenodd"
       stroke={PLACE_TYPE_STROKES[scheme][type]}
-      strokeWidth={2}
+      strokeWidth={1.75}
       strokeLinejoin="round"
-      strokeLinecap="round"
-      strokeDasharray={isRestrictiveType(type) ? [5, 6] : undefined}
+      strokeDasharray={isRestrictiveType(type) ? [6, 3] : undefined}
     />
   ));
 }

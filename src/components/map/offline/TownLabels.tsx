@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/core/AppText";
 import { useTowns } from "@/hooks/useDataFiles";
 import { getTownLabels, TOWN_LABEL_SIZE, type TownLabel } from "@/services/map/townLabels";
+import type { Coordinates } from "@/types/geometry";
 import type { Camera, MapSize } from "@/types/map";
 import { MapAnchor } from "./MapAnchor";
 import type { AnimatedCamera } from "./useAnimatedCamera";
@@ -18,7 +19,8 @@ const TownLabelView = memo(
             color="textSecondary"
             numberOfLines={1}
             allowFontScaling={false}
-            className="absolute inset-x-0 bottom-0.5 text-center"
+            className="absolute text-center"
+            style={{ transform: [{ translateY: town.textOffsetPx }] }}
           >
             {town.name}
           </AppText>
@@ -26,18 +28,25 @@ const TownLabelView = memo(
       </MapAnchor>
     );
   },
-  (previous, next) => previous.town.id === next.town.id,
+  (previous, next) =>
+    previous.town.id === next.town.id && previous.town.textOffsetPx === next.town.textOffsetPx,
 );
 
 interface TownLabelsProps {
   camera: AnimatedCamera;
   drawnCamera: Camera;
   drawnSize: MapSize;
+  markers: readonly Coordinates[];
 }
 
-export function TownLabels({ camera, drawnCamera, drawnSize }: TownLabelsProps): ReactElement {
+export function TownLabels({
+  camera,
+  drawnCamera,
+  drawnSize,
+  markers,
+}: TownLabelsProps): ReactElement {
   const { data: towns } = useTowns();
-  const labels = towns ? getTownLabels(towns, drawnCamera, drawnSize) : [];
+  const labels = towns ? getTownLabels(towns, drawnCamera, drawnSize, markers) : [];
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
       {labels.map((town) => (
