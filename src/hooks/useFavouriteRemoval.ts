@@ -1,14 +1,12 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useTranslation } from "react-i18next";
-import { useStore } from "@/context/StorageContext";
 import { useShowToast } from "@/context/ToastContext";
-import { FAVOURITES_STORE, type Favourite } from "@/services/favourites/favouritesStore";
+import type { Favourite, FavouritesStore } from "@/services/favourites/favouritesStore";
 import { addFavourite, removeFavourite } from "@/services/favourites/favouriteUpdates";
 
 /** The returned function removes a favourite and offers Undo in a toast. */
-export function useFavouriteRemoval(): (favourite: Favourite) => void {
+export function useFavouriteRemoval(store: FavouritesStore): (favourite: Favourite) => void {
   const { t } = useTranslation();
-  const { store } = useStore(FAVOURITES_STORE);
   const showToast = useShowToast();
   return (favourite) => {
     void impactAsync(ImpactFeedbackStyle.Medium);

@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useMemo, useState, type ReactElement } from "react";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { TabScreenProps } from "@/app/navigation/routes";
@@ -21,14 +22,22 @@ import {
   FAVOURITES_STORE,
   sortFavourites,
   type Favourite,
+  type Favourites,
+  type FavouritesStore,
 } from "@/services/favourites/favouritesStore";
+import type { StoreSnapshot } from "@/services/storage/persistentStore";
 
-export function SavedScreen({ navigation }: TabScreenProps<"Saved">): ReactElement {
+interface SavedContentProps extends StoreSnapshot<Favourites> {
+  store: FavouritesStore;
+  navigation: TabScreenProps<"Saved">["navigation"];
+  isFocused: boolean;
+}
+
+function SavedContent({ value, status, store, navigation }: SavedContentProps): ReactElement {
   const { t } = useTranslation();
-  const { value, status, store } = useStore(FAVOURITES_STORE);
   const favourites = useMemo(() => sortFavourites(value), [value]);
   const fetchLookup = useFetchFavouriteLookup();
-  const removeWithUndo = useFavouriteRemoval();
+  const removeWithUndo = useFavouriteRemoval(store);
   const [missingPlace, setMissingPlace] = useState<MissingPlace | null>(null);
 
   const headerProps = {
@@ -92,4 +101,13 @@ export function SavedScreen({ navigation }: TabScreenProps<"Saved">): ReactEleme
       )}
     </HeaderFrame>
   );
+}
+
+/** Each keystroke in a note updates the store; the covered list skips those updates. */
+const FocusedSavedContent = memo(SavedContent, (_previous, next) => !next.isFocused);
+
+export function SavedScreen({ navigation }: TabScreenProps<"Saved">): ReactElement {
+  const storeState = useStore(FAVOURITES_STORE);
+  const isFocused = useIsFocused();
+  return <FocusedSavedContent {...storeState} navigation={navigation} isFocused={isFocused} />;
 }

@@ -32,7 +32,7 @@ export function FavouriteButton({ place }: { place: Place }): ReactElement {
   const { getCurrentDate } = useDependencies();
   const { value: favourites, store } = useStore(FAVOURITES_STORE);
   const showToast = useShowToast();
-  const removeWithUndo = useFavouriteRemoval();
+  const removeWithUndo = useFavouriteRemoval(store);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const favourite = favourites[place.id];

@@ -36,36 +36,39 @@ export const FavouriteRow = memo(function FavouriteRow({
 
   return (
     <SwipeToDelete itemKey={favourite.placeId} onDelete={() => onDelete(favourite)}>
-      <ListRow
-        title={getPlaceTitle(place, t)}
-        subtitle={joinDetails([
-          place.name !== "" && t(`placeTypes.${place.type}.name`),
-          ...(currentPlace ? getPlaceCaveats(currentPlace, t) : []),
-          place.name !== "" && place.nearestTown,
-        ])}
-        leading={
-          lookup?.status === "removed" ? (
-            <IconTile icon={MapPinOff} tone="neutral" />
-          ) : (
-            <PlaceTypeTile type={place.type} />
-          )
-        }
-        trailing={<DistanceText distanceM={getDistanceM(origin.coordinates, place)} />}
-        onPress={() => onOpen(favourite)}
-        accessibilityActions={[{ name: "delete", label: t("saved.delete") }]}
-        onAccessibilityAction={() => onDelete(favourite)}
-      >
-        {lookup && lookup.status !== "found" && (
-          <AppText preset="captionStrong" color="warningText">
-            {t(`saved.missing.${lookup.status}`)}
-          </AppText>
-        )}
-        {note !== "" && (
-          <AppText preset="caption" color="textSecondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
-            {t("saved.quotedNote", { note })}
-          </AppText>
-        )}
-      </ListRow>
+      {(isSwiping) => (
+        <ListRow
+          title={getPlaceTitle(place, t)}
+          subtitle={joinDetails([
+            place.name !== "" && t(`placeTypes.${place.type}.name`),
+            ...(currentPlace ? getPlaceCaveats(currentPlace, t) : []),
+            place.name !== "" && place.nearestTown,
+          ])}
+          leading={
+            lookup?.status === "removed" ? (
+              <IconTile icon={MapPinOff} tone="neutral" />
+            ) : (
+              <PlaceTypeTile type={place.type} />
+            )
+          }
+          trailing={<DistanceText distanceM={getDistanceM(origin.coordinates, place)} />}
+          disabled={isSwiping}
+          onPress={() => onOpen(favourite)}
+          accessibilityActions={[{ name: "delete", label: t("saved.delete") }]}
+          onAccessibilityAction={() => onDelete(favourite)}
+        >
+          {lookup && lookup.status !== "found" && (
+            <AppText preset="captionStrong" color="warningText">
+              {t(`saved.missing.${lookup.status}`)}
+            </AppText>
+          )}
+          {note !== "" && (
+            <AppText preset="caption" color="textSecondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
+              {t("saved.quotedNote", { note })}
+            </AppText>
+          )}
+        </ListRow>
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,8 @@ interface SwipeToDeleteProps {
   /** Changes when the list recycles this row for another item. */
   itemKey: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isSwiping` lets the row ignore the press that a mouse drag ends with. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Hidden from screen readers, which use the row's own delete action. */
@@ -33,6 +35,7 @@ function DeleteBackground(): ReactElement {
 /** A swipe to the left past the threshold slides the row out and calls `onDelete`. */
 export function SwipeToDelete({ itemKey, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemKey]);
   useLayoutEffect(() => swipeableRef.current?.reset(), [itemKey]);
   return (
     <Swipeable
@@ -40,13 +43,16 @@ export function SwipeToDelete({ itemKey, onDelete, children }: SwipeToDeleteProp
       rightThreshold={DELETE_THRESHOLD_PX}
       overshootRight={false}
       renderRightActions={() => <DeleteBackground />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => {
         onDelete();
         // Undo can bring the same item back into this row.
         swipeableRef.current?.reset();
+        setIsSwiping(false);
       }}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -1,13 +1,15 @@
-import type { PersistentStore } from "@/services/storage/persistentStore";
 import type { Place } from "@/types/place";
-import { MAX_FAVOURITE_COUNT, type Favourite, type Favourites } from "./favouritesStore";
+import {
+  MAX_FAVOURITE_COUNT,
+  type Favourite,
+  type Favourites,
+  type FavouritesStore,
+} from "./favouritesStore";
 
 // After a late or failed read, each update runs again on a stored entry that the user has not
 // seen. None of them may drop the note of such an entry.
 
-type FavouritesStore = PersistentStore<Favourites>;
-
-export interface NoteEdit {
+interface NoteEdit {
   previousText: string;
   nextText: string;
 }

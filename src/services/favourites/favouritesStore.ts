@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { StoreDefinition } from "@/services/storage/persistentStore";
+import type { PersistentStore, StoreDefinition } from "@/services/storage/persistentStore";
 import { PLACE_TYPES } from "@/types/place";
 
 /** With the longest notes this is about 4.6 MB, of the 6 MB that AsyncStorage has on Android. */
@@ -24,6 +24,8 @@ export type Favourite = z.infer<typeof favouriteSchema>;
 
 /** Keyed by `placeId`. */
 export type Favourites = Record<string, Favourite>;
+
+export type FavouritesStore = PersistentStore<Favourites>;
 
 export const FAVOURITES_STORE: StoreDefinition<Favourites> = {
   key: "favourites/v1",
