@@ -1,0 +1,9 @@
+/** A promise that the test resolves, to control the order of asynchronous results. */
+export function createDeferred<Value = void>(): {
+  promise: Promise<Value>;
+  resolve: (value: Value) => void;
+} {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
