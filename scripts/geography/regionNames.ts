@@ -30,16 +30,19 @@ function readCountryNames(code: CountryCode): LocalizedNames {
 
 function buildRegion(id: RegionId): Region {
   const countryCode = id.slice(0, 2) as CountryCode;
-  if (id === countryCode)
-    return { id, countryCode, level: "country", names: readCountryNames(countryCode) };
+  const subdivisionLevel = countryCode === "CH" ? "canton" : "state";
+  const level = id === countryCode ? "country" : subdivisionLevel;
+  // The region GB has an entry too, because it covers England and Wales only.
   const names = SUBDIVISION_NAMES[id];
-  if (!names) throw new Error(`subdivision_names.json has no entry for ${id}`);
-  return {
-    id,
-    countryCode,
-    level: countryCode === "CH" ? "canton" : "state",
-    names: buildNames((language) => names[language] ?? names.default),
-  };
+  if (names)
+    return {
+      id,
+      countryCode,
+      level,
+      names: buildNames((language) => names[language] ?? names.default),
+    };
+  if (level !== "country") throw new Error(`subdivision_names.json has no entry for ${id}`);
+  return { id, countryCode, level, names: readCountryNames(countryCode) };
 }
 
 export function buildRegionNames(): {

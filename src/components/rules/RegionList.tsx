@@ -44,7 +44,7 @@ export function RegionList({
   const { language } = useSettings();
   const { dog } = useDogBreed();
   const [searchText, setSearchText] = useState("");
-  const options = useMemo(() => createRegionOptions(language, t), [language, t]);
+  const options = useMemo(() => createRegionOptions(language), [language]);
 
   function renderRow({ regionId, name }: RegionOption): ReactElement {
     const selectedIndex = selectedIds?.indexOf(regionId) ?? -1;

@@ -1,10 +1,9 @@
 import { REGION_IDS } from "@/constants/regions";
-import { createI18n } from "@/services/i18n/createI18n";
 import { createBreedOptions } from "./breedOptions";
 import { filterByName } from "./nameFilter";
 import { createRegionOptions, groupByCountry } from "./regionOptions";
 
-const regionOptions = createRegionOptions("en", createI18n("en").t);
+const regionOptions = createRegionOptions("en");
 
 describe("region options", () => {
   it.each([

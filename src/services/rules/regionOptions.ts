@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next";
 import { LANGUAGES, type Language } from "@/constants/languages";
 import { REGION_IDS, type RegionId } from "@/constants/regions";
 import { getCountryName, getRegion } from "@/services/regions/regionNames";
@@ -20,24 +19,22 @@ export interface RegionSection {
   items: RegionOption[];
 }
 
-export function getRegionLabel(regionId: RegionId, language: Language, t: TFunction): RegionLabel {
-  const { names, level, countryCode } = getRegion(regionId);
+export function getRegionLabel(regionId: RegionId, language: Language): RegionLabel {
+  const { names, countryCode } = getRegion(regionId);
   const countryName = getCountryName(countryCode, language);
-  // Scotland and Northern Ireland are regions of their own, so `GB` is not the whole country.
-  if (regionId === "GB") return { name: t("rules.region.englandAndWales"), countryName };
-  return { name: names[language], countryName: level === "country" ? null : countryName };
+  const isWholeCountry = names.en === getCountryName(countryCode, "en");
+  return { name: names[language], countryName: isWholeCountry ? null : countryName };
 }
 
 /** Sorted by country, then by name. Searchable by both, in every interface language. */
-export function createRegionOptions(language: Language, t: TFunction): RegionOption[] {
+export function createRegionOptions(language: Language): RegionOption[] {
   const collator = new Intl.Collator(language);
   return REGION_IDS.map((regionId) => {
     const { names, countryCode } = getRegion(regionId);
-    const label = getRegionLabel(regionId, language, t);
-    const searchKeys = createSearchKeys([
-      label.name,
-      ...LANGUAGES.flatMap((code) => [names[code], getCountryName(countryCode, code)]),
-    ]);
+    const label = getRegionLabel(regionId, language);
+    const searchKeys = createSearchKeys(
+      LANGUAGES.flatMap((code) => [names[code], getCountryName(countryCode, code)]),
+    );
     return { regionId, ...label, searchKeys };
   }).sort(
     (first, second) =>
