@@ -9,9 +9,9 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 const RAISED_BUTTON_STYLE = {
-  width: 50,
-  height: 50,
-  borderRadius: 25,
+  width: 48,
+  height: 48,
+  borderRadius: 24,
   alignItems: "center",
   justifyContent: "center",
 } as const;
@@ -37,7 +37,7 @@ export function TabBarButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="min-w-[52px] grow items-center justify-end pb-2 active:opacity-70"
+      className="min-w-14 grow items-center justify-end pb-2 active:opacity-70"
       style={{ height: TAB_BAR_HEIGHT + (isSelected ? TAB_BUTTON_RISE : 0) }}
     >
       {isSelected ? (
