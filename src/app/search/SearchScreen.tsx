@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { StackScreenProps } from "@/app/navigation/routes";
@@ -6,6 +6,7 @@ import { SegmentedControl } from "@/components/core/SegmentedControl";
 import { NearbyTab } from "@/components/search/NearbyTab";
 import { SearchFrame } from "@/components/search/SearchFrame";
 import { TextResultList } from "@/components/search/TextResultList";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { TOWN_ZOOM } from "@/services/map/camera";
 import type { Town } from "@/types/geography";
 import type { Place } from "@/types/place";
@@ -17,27 +18,29 @@ type SearchTab = (typeof SEARCH_TABS)[number];
 export function SearchScreen({ navigation }: StackScreenProps<"Search">): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState("");
+  // The field renders each keystroke first; the list follows in an interruptible render.
+  const deferredText = useDeferredValue(text);
   const [tab, setTab] = useState<SearchTab>("text");
 
-  function changeText(nextText: string): void {
+  const changeText = useStableCallback((nextText: string) => {
     setText(nextText);
     setTab("text");
-  }
+  });
 
   function selectTab(nextTab: SearchTab): void {
     if (nextTab === "nearby") Keyboard.dismiss();
     setTab(nextTab);
   }
 
-  function showTown({ lat, lon }: Town): void {
+  const showTown = useStableCallback(({ lat, lon }: Town) => {
     const camera = { lat, lon, zoom: TOWN_ZOOM };
     navigation.popTo("Tabs", { screen: "Map", params: { camera } });
-  }
+  });
 
-  function openPlace(place: Place): void {
+  const openPlace = useStableCallback((place: Place) => {
     Keyboard.dismiss();
     navigation.navigate("PlaceDetail", { place });
-  }
+  });
 
   return (
     <SearchFrame
@@ -56,7 +59,7 @@ export function SearchScreen({ navigation }: StackScreenProps<"Search">): ReactE
       </View>
       {tab === "text" ? (
         <TextResultList
-          text={text}
+          text={deferredText}
           onChangeText={changeText}
           onSelectTown={showTown}
           onSelectPlace={openPlace}

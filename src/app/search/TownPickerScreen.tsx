@@ -1,15 +1,17 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { SearchFrame } from "@/components/search/SearchFrame";
 import { TownResultList } from "@/components/search/TownResultList";
 import { useLocation } from "@/context/LocationContext";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import type { Town } from "@/types/geography";
 
 export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">): ReactElement {
   const { t } = useTranslation();
   const { position, setChosenTown } = useLocation();
   const [text, setText] = useState("");
+  const deferredText = useDeferredValue(text);
   const [isPositionSelected, setIsPositionSelected] = useState(false);
   const shouldUsePosition = isPositionSelected && position !== null;
 
@@ -20,10 +22,12 @@ export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">)
     navigation.goBack();
   }, [shouldUsePosition, setChosenTown, navigation]);
 
-  function selectTown(town: Town): void {
+  const selectTown = useStableCallback((town: Town) => {
     setChosenTown(town);
     navigation.goBack();
-  }
+  });
+
+  const selectPosition = useCallback(() => setIsPositionSelected(true), []);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -39,9 +43,9 @@ export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">)
       onBack={navigation.goBack}
     >
       <TownResultList
-        text={text}
+        text={deferredText}
         onSelectTown={selectTown}
-        onSelectPosition={() => setIsPositionSelected(true)}
+        onSelectPosition={selectPosition}
       />
     </SearchFrame>
   );

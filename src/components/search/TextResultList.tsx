@@ -1,5 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SkeletonRows } from "@/components/core/SkeletonRows";
 import { LoadError, StateMessage } from "@/components/core/StateMessage";
@@ -24,7 +24,7 @@ interface TextResultListProps {
 }
 
 /** Towns and places are separate queries, so that towns never wait for a country's files. */
-export function TextResultList({
+export const TextResultList = memo(function TextResultList({
   text,
   onChangeText,
   onSelectTown,
@@ -91,4 +91,4 @@ export function TextResultList({
       }
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SkeletonRows } from "@/components/core/SkeletonRows";
 import { LoadError, StateMessage } from "@/components/core/StateMessage";
@@ -17,7 +17,7 @@ interface TownResultListProps {
   onSelectPosition: () => void;
 }
 
-export function TownResultList({
+export const TownResultList = memo(function TownResultList({
   text,
   onSelectTown,
   onSelectPosition,
@@ -46,4 +46,4 @@ export function TownResultList({
       }
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { memo } from "react";
 import { PlaceRow } from "@/components/place/PlaceRow";
 import type { TownResults } from "@/hooks/useTownSearch";
 import type { NearbyPlace } from "@/services/places/nearestPlaces";
@@ -6,6 +7,10 @@ import type { Town } from "@/types/geography";
 import type { Place } from "@/types/place";
 import type { ResultSection } from "./ResultList";
 import { TownRow } from "./TownRow";
+
+// The list renders once per query result; rows with unchanged props are skipped.
+const MemoizedTownRow = memo(TownRow);
+const MemoizedPlaceRow = memo(PlaceRow);
 
 export function createTownSection(
   towns: TownResults | undefined,
@@ -17,7 +22,7 @@ export function createTownSection(
     title: t(towns?.matchedText === null ? "search.nearestTowns" : "search.towns"),
     rows: (towns?.items ?? []).map((item) => ({
       key: item.town.id,
-      element: <TownRow {...item} onPress={onSelectTown} />,
+      element: <MemoizedTownRow {...item} onPress={onSelectTown} />,
     })),
   };
 }
@@ -28,6 +33,6 @@ export function createPlaceRows(
 ): ResultSection["rows"] {
   return (places ?? []).map((item) => ({
     key: item.place.id,
-    element: <PlaceRow {...item} onPress={onSelectPlace} />,
+    element: <MemoizedPlaceRow {...item} onPress={onSelectPlace} />,
   }));
 }
