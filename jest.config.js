@@ -24,6 +24,9 @@ const sharedConfig = {
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@assets/(.*)$": "<rootDir>/assets/$1",
     "^@content/(.*)$": "<rootDir>/content/$1",
+    // Metro reads this component from source, where the worklets plugin can transform it.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
   },
   modulePathIgnorePatterns: ["<rootDir>/scripts/geography/node_modules", "<rootDir>/dev/dist"],
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")})/)`],
