@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
-import type { ManifestSource, SourceCredit } from "@/types/manifest";
+import { OSM_CREDIT } from "@/constants/credits";
+import type { ManifestSource } from "@/types/manifest";
 import type { SourceContext, SourceImport, SourcePlace } from "../sourceTypes";
 import { createPlace } from "./createPlace";
 import { getElementGeometry } from "./elementGeometry";
@@ -10,14 +11,6 @@ import { elementSchema, readOverpassFile } from "./overpassFile";
 import { classifyTags } from "./tagRules";
 
 const COUNTRY_FILE_NAME = /^[a-z]{2}\.json$/i;
-
-const OSM_CREDIT: SourceCredit = {
-  id: "osm",
-  title: "OpenStreetMap",
-  credit: "© OpenStreetMap contributors",
-  licence: "ODbL 1.0",
-  url: "https://www.openstreetmap.org/copyright",
-};
 
 function listCountryFiles(osmDirectory: string): string[] {
   if (!existsSync(osmDirectory)) return [];

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/core/AppText";
 import { SectionTitle } from "@/components/core/SectionTitle";
 import { SegmentedControl } from "@/components/core/SegmentedControl";
+import { LANGUAGE_NAMES } from "@/constants/languages";
 import { useSettings } from "@/context/SettingsContext";
 import { getCountryName } from "@/services/regions/regionNames";
 import {
   getOfferedLanguages,
-  RULE_LANGUAGE_NAMES,
   selectRuleLanguage,
   type RuleLanguage,
 } from "@/services/rules/ruleLanguages";
@@ -32,7 +32,7 @@ export function RuleTexts({ rules, nationalRules }: RuleTextsProps): ReactElemen
         label={t("rules.text.language")}
         options={getOfferedLanguages(rules.localLanguages).map((value) => ({
           value,
-          label: RULE_LANGUAGE_NAMES[value],
+          label: LANGUAGE_NAMES[value],
         }))}
         selectedValue={language}
         onSelect={setChosenLanguage}

@@ -8,22 +8,8 @@ import { Icon } from "@/components/core/Icon";
 import { ListRow } from "@/components/core/ListRow";
 import { NavigationRow } from "@/components/core/NavigationRow";
 import { Sheet } from "@/components/core/Sheet";
-import { LANGUAGES, type Language } from "@/constants/languages";
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from "@/constants/languages";
 import { useSettings } from "@/context/SettingsContext";
-
-/** Not translated, so that users find their language from any other. */
-const LANGUAGE_NAMES: Record<Language, string> = {
-  en: "English",
-  de: "Deutsch",
-  fr: "Français",
-  it: "Italiano",
-  es: "Español",
-  nl: "Nederlands",
-  pl: "Polski",
-  cs: "Čeština",
-  da: "Dansk",
-  sv: "Svenska",
-};
 
 /** Shows the interface language, and opens a sheet to change it. */
 export function LanguageRow(): ReactElement {

@@ -3,18 +3,10 @@ import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/core/Card";
+import { OSM_CREDIT } from "@/constants/credits";
 import { useFormatters } from "@/context/SettingsContext";
-import type { ManifestSource, SourceCredit } from "@/types/manifest";
+import type { ManifestSource } from "@/types/manifest";
 import { CreditRow } from "./CreditRow";
-
-/** The ODbL requires this credit, so it must not depend on a readable manifest. */
-const OSM_CREDIT: SourceCredit = {
-  id: "osm",
-  title: "OpenStreetMap",
-  credit: "© OpenStreetMap contributors",
-  licence: "ODbL 1.0",
-  url: "https://www.openstreetmap.org/copyright",
-};
 
 export function PlaceSourceList({ sources }: { sources: ManifestSource[] }): ReactElement {
   const { t } = useTranslation();
