@@ -1,6 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
-import Play from "lucide-react-native/icons/play";
-import Square from "lucide-react-native/icons/square";
+import CirclePlay from "lucide-react-native/icons/circle-play";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/core/AppText";
@@ -25,7 +25,7 @@ export function CprMetronome(): ReactElement {
       <CprDial cue={cue} />
       <Button
         variant={isRunning ? "neutral" : "emergency"}
-        icon={isRunning ? Square : Play}
+        icon={isRunning ? CircleStop : CirclePlay}
         label={t(isRunning ? "emergency.cpr.stop" : "emergency.cpr.start")}
         onPress={() => setIsRunning(!isRunning)}
       />

@@ -45,8 +45,7 @@ export function VetSummary({
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= MIN_WIDTH_FOR_TILE;
-  const compactLineLimit = isWide ? 2 : 1;
-  const lineLimit = isCompact ? compactLineLimit : undefined;
+  const lineLimit = isCompact ? 1 : undefined;
   return (
     <Pressable
       role={onPress && "button"}
