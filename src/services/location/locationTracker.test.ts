@@ -110,3 +110,20 @@ test("a revoked permission clears the position", async () => {
   await tracker.refreshPosition();
   expect(tracker.getState()).toEqual({ status: "denied", position: null });
 });
+
+test.each([
+  [5, true],
+  [16, false],
+])("after a failed refresh, a fix from %p minutes ago is kept: %p", async (ageMinutes, isKept) => {
+  const getPosition = jest
+    .fn()
+    .mockResolvedValueOnce({ lat: 46.948, lon: 7.447, accuracyM: 10 })
+    .mockRejectedValue(new Error("No fix"));
+  const { tracker } = createTracker({ getPosition });
+  await tracker.refreshPosition();
+  jest.advanceTimersByTime(ageMinutes * 60_000);
+
+  await tracker.refreshPosition();
+
+  expect(tracker.getState().position !== null).toBe(isKept);
+});
