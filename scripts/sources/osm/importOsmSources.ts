@@ -63,7 +63,8 @@ function readObjects(
 function createPlaces(objects: OsmObject[], context: SourceContext): SourcePlace[] {
   const classifiedObjects = objects.flatMap((object): ClassifiedObject[] => {
     const classification = classifyTags(object.tags);
-    if ("type" in classification) return [{ ...object, type: classification.type }];
+    // With the spread first, V8 gives each object its own hidden class, which slows every later pass.
+    if ("type" in classification) return [{ type: classification.type, ...object }];
     context.countDrop(classification.dropReason);
     return [];
   });

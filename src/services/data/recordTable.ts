@@ -10,6 +10,8 @@ import type { Sections } from "./sectionFile";
 export const RECORD_TABLE_LAYOUT = {
   dictionary: "uint8",
   blockStarts: "uint32",
+  /** One value: the size of the largest block when inflated. */
+  maxBlockByteLength: "uint32",
   ...BLOB_TABLE_LAYOUT,
 } as const;
 
@@ -23,6 +25,9 @@ const MAX_DICTIONARY_RECORD_COUNT = 50;
 const MIN_DICTIONARY_STRIDE = 20;
 /** A back-reference reaches 32 KiB, and a longer dictionary slows the build. */
 const MAX_DICTIONARY_BYTE_LENGTH = 8192;
+
+/** Neighbouring places share blocks, and many of one keystroke's rows return with the next. */
+const MAX_CACHED_BLOCK_COUNT = 64;
 
 const SEPARATOR = "\n";
 
@@ -52,19 +57,42 @@ function findBlockStarts(records: readonly string[]): number[] {
 export function buildRecordTable(records: readonly string[]): RecordTable {
   const dictionary = sampleDictionary(records);
   const blockStarts = findBlockStarts(records);
-  const blocks = blockStarts.map((start, blockIndex) => {
-    const text = records.slice(start, blockStarts[blockIndex + 1]).join(SEPARATOR);
-    return deflateSync(strToU8(text), { dictionary });
-  });
-  return { dictionary, blockStarts: Uint32Array.from(blockStarts), ...buildBlobTable(blocks) };
+  const blocks = blockStarts.map((start, blockIndex) =>
+    strToU8(records.slice(start, blockStarts[blockIndex + 1]).join(SEPARATOR)),
+  );
+  return {
+    dictionary,
+    blockStarts: Uint32Array.from(blockStarts),
+    maxBlockByteLength: Uint32Array.of(
+      blocks.reduce((max, block) => Math.max(max, block.length), 0),
+    ),
+    ...buildBlobTable(blocks.map((block) => deflateSync(block, { dictionary }))),
+  };
 }
 
-export function readRecord(table: RecordTable, index: number): string {
+/** Returns a function that reads the record at an index. */
+export function createRecordReader(table: RecordTable): (index: number) => string {
   const { dictionary, blockStarts } = table;
-  const blockIndex =
-    findPartitionPoint(0, blockStarts.length, (at) => blockStarts[at]! <= index) - 1;
-  const block = inflateSync(readBlob(table, blockIndex), { dictionary });
-  const byteString = strFromU8(block, true).split(SEPARATOR)[index - blockStarts[blockIndex]!]!;
-  // Decodes UTF-8 in native code. On phones, `TextDecoder` is a polyfill that the engine interprets.
-  return decodeURIComponent(escape(byteString));
+  // Without `out`, fflate allocates 128 KiB for every block.
+  const inflateOptions = { dictionary, out: new Uint8Array(table.maxBlockByteLength[0]!) };
+  const cachedBlocks = new Map<number, string[]>();
+
+  function readBlock(blockIndex: number): string[] {
+    let byteStrings = cachedBlocks.get(blockIndex);
+    if (!byteStrings) {
+      const bytes = inflateSync(readBlob(table, blockIndex), inflateOptions);
+      byteStrings = strFromU8(bytes, true).split(SEPARATOR);
+      if (cachedBlocks.size === MAX_CACHED_BLOCK_COUNT) cachedBlocks.clear();
+      cachedBlocks.set(blockIndex, byteStrings);
+    }
+    return byteStrings;
+  }
+
+  return (index) => {
+    const blockIndex =
+      findPartitionPoint(0, blockStarts.length, (at) => blockStarts[at]! <= index) - 1;
+    const byteString = readBlock(blockIndex)[index - blockStarts[blockIndex]!]!;
+    // Decodes UTF-8 in native code. On phones, `TextDecoder` is a polyfill that the engine interprets.
+    return decodeURIComponent(escape(byteString));
+  };
 }

@@ -1,5 +1,9 @@
 import { createRecordCodec } from "@/services/data/recordCodec";
-import { buildRecordTable, readRecord, RECORD_TABLE_LAYOUT } from "@/services/data/recordTable";
+import {
+  buildRecordTable,
+  createRecordReader,
+  RECORD_TABLE_LAYOUT,
+} from "@/services/data/recordTable";
 import { decodeSections, encodeSections } from "@/services/data/sectionFile";
 import type { Place } from "@/types/place";
 import { getOsmUrl } from "./osmUrl";
@@ -58,9 +62,10 @@ export function encodeDetailsFile(places: readonly Place[]): Uint8Array {
 export function decodeDetailsFile(bytes: Uint8Array): DetailsFile {
   const sections = decodeSections(DETAILS_FILE_LAYOUT, bytes);
   const { idHashes } = sections;
+  const readRecord = createRecordReader(sections);
 
   function readDetails(index: number): PlaceDetails {
-    const details = decodeRecord(readRecord(sections, index));
+    const details = decodeRecord(readRecord(index));
     details.sourceUrl ||= getOsmUrl(details.id) ?? "";
     return details;
   }

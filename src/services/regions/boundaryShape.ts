@@ -25,12 +25,8 @@ export function createBoundaryShape(sections: RegionSections, index: number): Bo
     return firstBand + getBandIndex(bounds.south, clampedLat);
   }
 
-  function evaluateEdge<Result>(
-    evaluate: (point: Coordinates, ...segment: [number, number, number, number]) => Result,
-    point: Coordinates,
-    edge: number,
-  ): Result {
-    return evaluate(
+  function getEdgeDistanceM(point: Coordinates, edge: number): number {
+    return getDistanceToSegmentM(
       point,
       latitudes[edge]! / UNITS_PER_DEGREE,
       longitudes[edge]! / UNITS_PER_DEGREE,
@@ -43,9 +39,21 @@ export function createBoundaryShape(sections: RegionSections, index: number): Bo
     if (!containsCoordinates(bounds, point)) return false;
     const band = getBand(point.lat);
     const endOffset = bandOffsets[band + 1]!;
+    const unitPoint = { lat: point.lat * UNITS_PER_DEGREE, lon: point.lon * UNITS_PER_DEGREE };
     let isInside = false;
     for (let offset = bandOffsets[band]!; offset < endOffset; offset++) {
-      if (evaluateEdge(crossesEastwardRay, point, bandEdges[offset]!)) isInside = !isInside;
+      const edge = bandEdges[offset]!;
+      if (
+        crossesEastwardRay(
+          unitPoint,
+          latitudes[edge]!,
+          longitudes[edge]!,
+          latitudes[edge + 1]!,
+          longitudes[edge + 1]!,
+        )
+      ) {
+        isInside = !isInside;
+      }
     }
     return isInside;
   }
@@ -57,8 +65,7 @@ export function createBoundaryShape(sections: RegionSections, index: number): Bo
     const endOffset = bandOffsets[getBand(searchBounds.north) + 1]!;
     let distanceM = Infinity;
     for (let offset = bandOffsets[getBand(searchBounds.south)]!; offset < endOffset; offset++) {
-      const edgeDistanceM = evaluateEdge(getDistanceToSegmentM, point, bandEdges[offset]!);
-      distanceM = Math.min(distanceM, edgeDistanceM);
+      distanceM = Math.min(distanceM, getEdgeDistanceM(point, bandEdges[offset]!));
     }
     return distanceM <= maxDistanceM ? distanceM : Infinity;
   }

@@ -11,7 +11,10 @@ export const PLACE_RESULT_LIMIT = 25;
 const TOWN_WORD_PENALTY_M = 1e8;
 
 /** The score is the negated distance. */
-function createPlaceScorer({ placeLats, placeLons }: SearchIndex, origin: Coordinates): GetScore {
+export function createPlaceScorer(
+  { placeLats, placeLons }: SearchIndex,
+  origin: Coordinates,
+): GetScore {
   return (documentId, _kind, source, minScore) => {
     // A place's only alternate terms are its town's name, which alone is no match.
     if (source === "alternate") return -Infinity;

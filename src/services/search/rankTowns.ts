@@ -18,7 +18,7 @@ const PARTIAL_ALTERNATE_DIVISOR = 50;
 const LOCAL_RADIUS_M = 20_000;
 
 /** The score is the population, divided by the square root of the distance. */
-function createTownScorer(towns: TownsFile, origin: Coordinates): GetScore {
+export function createTownScorer(towns: TownsFile, origin: Coordinates): GetScore {
   const { populations } = towns;
   return (townIndex, kind, source, minScore) => {
     let size = populations[townIndex]! + BASE_POPULATION;

@@ -62,20 +62,38 @@ function buildDocumentTable(termsByDocument: DocumentTerm[][]): TermTable {
   );
 }
 
+interface PlaceDocument {
+  place: IndexedPlace;
+  countryIndex: number;
+  /** Index in the country's points file. */
+  index: number;
+  terms: DocumentTerm[];
+}
+
+/** The named places, in the order of their document ids. */
+export function listPlaceDocuments(
+  towns: readonly Town[],
+  places: readonly IndexedPlace[],
+): PlaceDocument[] {
+  const placesByCountry = groupBy(places, (place) => place.countryCode);
+  const getTownNames = createTownNamesLookup(towns);
+  return COUNTRY_CODES.flatMap((code, countryIndex) =>
+    (placesByCountry.get(code) ?? []).flatMap((place, index) =>
+      place.name === ""
+        ? []
+        : { place, countryIndex, index, terms: getPlaceTerms(place.name, getTownNames(place)) },
+    ),
+  );
+}
+
 /** `towns` and `places` must be in the order of the towns file and of the points files. */
 export function encodeSearchIndex(
   towns: readonly Town[],
   places: readonly IndexedPlace[],
 ): Uint8Array {
-  const placesByCountry = groupBy(places, (place) => place.countryCode);
-  const rows = COUNTRY_CODES.flatMap((code, countryIndex) =>
-    (placesByCountry.get(code) ?? []).map((place, index) => ({ place, countryIndex, index })),
-  ).filter(({ place }) => place.name !== "");
+  const rows = listPlaceDocuments(towns, places);
   const townTerms = buildDocumentTable(towns.map(getTownTerms));
-  const getTownNames = createTownNamesLookup(towns);
-  const placeTerms = buildDocumentTable(
-    rows.map(({ place }) => getPlaceTerms(place.name, getTownNames(place))),
-  );
+  const placeTerms = buildDocumentTable(rows.map((row) => row.terms));
   const toMicrodegrees = (degrees: number) => Math.round(degrees * MICRODEGREES_PER_DEGREE);
   return encodeSections(SEARCH_FILE_LAYOUT, {
     townBlockOffsets: townTerms.blockOffsets,

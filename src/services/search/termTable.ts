@@ -67,22 +67,32 @@ export function buildTermTable(entries: readonly TermEntry[]): TermTable {
   };
 }
 
-/** How many of the first `maxCount` terms of a block sort before `key`. */
+/** How many of the first `maxCount` terms of a block sort before `key`. Builds no strings. */
 function countBlockTermsBefore(
   { blockOffsets, bytes }: TermTable,
   blockIndex: number,
   key: string,
   maxCount: number,
 ): number {
+  const endOffset = blockOffsets[blockIndex + 1] ?? bytes.length;
   let offset = blockOffsets[blockIndex]!;
-  let term = "";
+  // Length of the prefix that the previous term shares with `key`.
+  let matchedLength = 0;
   let count = 0;
-  for (; count < maxCount && offset < bytes.length; count++) {
-    term = term.slice(0, bytes[offset++]);
-    while (offset < bytes.length && bytes[offset]! >= FIRST_TEXT_BYTE) {
-      term += String.fromCharCode(bytes[offset++]!);
+  for (; count < maxCount && offset < endOffset; count++) {
+    const sharedLength = bytes[offset++]!;
+    // A term that shares more repeats the byte that put the previous term before `key`.
+    if (sharedLength <= matchedLength) {
+      matchedLength = sharedLength;
+      while (bytes[offset]! >= FIRST_TEXT_BYTE && bytes[offset] === key.charCodeAt(matchedLength)) {
+        offset++;
+        matchedLength++;
+      }
+      if (matchedLength === key.length) break;
+      if (bytes[offset]! >= FIRST_TEXT_BYTE && bytes[offset]! > key.charCodeAt(matchedLength))
+        break;
     }
-    if (term >= key) break;
+    while (bytes[offset]! >= FIRST_TEXT_BYTE) offset++;
   }
   return count;
 }

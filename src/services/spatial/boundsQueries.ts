@@ -3,6 +3,9 @@ import { getTypeCount, isTypeSelected, type PointIndex, type TypeMask } from "./
 import { isLeafNode, isNodeInside, visitNodes, type QuadNode } from "./quadtree";
 import { addTypeCounts, getRangeTotals } from "./rangeTotals";
 
+/** Comparing this many points with the bounds costs less than splitting their node. */
+const LEAF_POINT_COUNT = 64;
+
 function scanNode(
   { xs, ys }: PointIndex,
   { start, end }: QuadNode,
@@ -22,7 +25,7 @@ export function countPointsByType(points: PointIndex, bounds: GridBounds): numbe
   const countPoint = (index: number) => (counts[points.types[index]!]! += 1);
   visitNodes(points, bounds, (node) => {
     if (isNodeInside(node, bounds)) addTypeCounts(points, node, counts);
-    else if (isLeafNode(node)) scanNode(points, node, bounds, countPoint);
+    else if (isLeafNode(node, LEAF_POINT_COUNT)) scanNode(points, node, bounds, countPoint);
     else return "descend";
     return "stop";
   });
@@ -40,7 +43,7 @@ export function findPointsInBounds(
     if (isTypeSelected(typeMask, points.types[index]!)) indexes.push(index);
   };
   visitNodes(points, bounds, (node) => {
-    if (!isLeafNode(node))
+    if (!isLeafNode(node, LEAF_POINT_COUNT))
       return getRangeTotals(points, node, typeMask).count > 0 ? "descend" : "stop";
     scanNode(points, node, bounds, collectPoint);
     return "stop";

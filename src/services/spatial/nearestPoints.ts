@@ -6,6 +6,9 @@ import { getPointCoordinates, isTypeSelected, type PointIndex, type TypeMask } f
 import { getRootNode, isLeafNode, splitNode, type QuadNode } from "./quadtree";
 import { getRangeTotals } from "./rangeTotals";
 
+/** Scanning this many points costs less than splitting their node. */
+const LEAF_POINT_COUNT = 128;
+
 export interface NearestQuery {
   origin: Coordinates;
   typeMask: TypeMask;
@@ -36,7 +39,7 @@ export function findNearestPoints(points: PointIndex, query: NearestQuery): Near
   }
 
   function searchNode(node: QuadNode): void {
-    if (isLeafNode(node)) {
+    if (isLeafNode(node, LEAF_POINT_COUNT)) {
       for (let index = node.start; index < node.end; index++) {
         if (isTypeSelected(typeMask, points.types[index]!) && (!isMatch || isMatch(index))) {
           addCandidate(index);

@@ -1,4 +1,3 @@
-import { findPartitionPoint } from "@/utils/binarySearch";
 import { GRID_ROOT_SIZE, type GridBounds } from "./grid";
 import type { PointIndex } from "./pointIndex";
 
@@ -14,16 +13,33 @@ export interface QuadNode {
   end: number;
 }
 
-/** Scanning this many points costs less than splitting their node. */
-const LEAF_POINT_COUNT = 32;
-
 export function getRootNode(points: PointIndex): QuadNode {
   return { x: 0, y: 0, size: GRID_ROOT_SIZE, start: 0, end: points.xs.length };
 }
 
-/** A node of size 1 holds identical positions and cannot be split, however many there are. */
-export function isLeafNode(node: QuadNode): boolean {
-  return node.end - node.start <= LEAF_POINT_COUNT || node.size === 1;
+/**
+ * Whether to scan the node instead of splitting it. A node of size 1 holds identical positions and
+ * cannot be split, however many there are.
+ */
+export function isLeafNode(node: QuadNode, maxPointCount: number): boolean {
+  return node.end - node.start <= maxPointCount || node.size === 1;
+}
+
+/** `findPartitionPoint` without its callback, which Hermes does not inline. */
+function findFirstAtLeast(
+  values: Uint32Array,
+  start: number,
+  end: number,
+  minValue: number,
+): number {
+  let low = start;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (values[middle]! < minValue) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Returns the quadrants that hold points. */
@@ -34,16 +50,18 @@ export function splitNode(
   const half = size / 2;
   const middleX = x + half;
   const middleY = y + half;
-  const isWest = (index: number) => xs[index]! < middleX;
-  const southWest = findPartitionPoint(start, end, (index) => ys[index]! < middleY);
-  const northEast = findPartitionPoint(start, southWest, isWest);
-  const southEast = findPartitionPoint(southWest, end, isWest);
-  return [
-    { x, y, size: half, start, end: northEast },
-    { x: middleX, y, size: half, start: northEast, end: southWest },
-    { x, y: middleY, size: half, start: southWest, end: southEast },
-    { x: middleX, y: middleY, size: half, start: southEast, end },
-  ].filter((quadrant) => quadrant.end > quadrant.start);
+  const southWest = findFirstAtLeast(ys, start, end, middleY);
+  const northEast = findFirstAtLeast(xs, start, southWest, middleX);
+  const southEast = findFirstAtLeast(xs, southWest, end, middleX);
+  const quadrants: QuadNode[] = [];
+  if (start < northEast) quadrants.push({ x, y, size: half, start, end: northEast });
+  if (northEast < southWest)
+    quadrants.push({ x: middleX, y, size: half, start: northEast, end: southWest });
+  if (southWest < southEast)
+    quadrants.push({ x, y: middleY, size: half, start: southWest, end: southEast });
+  if (southEast < end)
+    quadrants.push({ x: middleX, y: middleY, size: half, start: southEast, end });
+  return quadrants;
 }
 
 export function isNodeInside({ x, y, size }: QuadNode, bounds: GridBounds): boolean {
@@ -61,11 +79,13 @@ export function visitNodes(
   bounds: GridBounds,
   visit: (node: QuadNode) => "descend" | "stop",
 ): void {
-  const stack = [getRootNode(points)];
-  for (let node = stack.pop(); node; node = stack.pop()) {
+  const { minX, minY, maxX, maxY } = bounds;
+
+  function visitSubtree(node: QuadNode): void {
     const { x, y, size } = node;
-    const isOutside =
-      x > bounds.maxX || y > bounds.maxY || x + size <= bounds.minX || y + size <= bounds.minY;
-    if (!isOutside && visit(node) === "descend") stack.push(...splitNode(points, node));
+    if (x > maxX || y > maxY || x + size <= minX || y + size <= minY) return;
+    if (visit(node) === "descend") splitNode(points, node).forEach(visitSubtree);
   }
+
+  visitSubtree(getRootNode(points));
 }

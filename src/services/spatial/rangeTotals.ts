@@ -1,11 +1,7 @@
-import {
-  BLOCK_SIZE,
-  getTypeCount,
-  isTypeSelected,
-  type PointIndex,
-  type TypeMask,
-} from "./pointIndex";
+import { BLOCK_SIZE, getTypeCount, type PointIndex, type TypeMask } from "./pointIndex";
 import type { QuadNode } from "./quadtree";
+
+// The loops test `typeMask` inline and sum into locals: they are most of a map query on Hermes.
 
 export interface RangeTotals {
   count: number;
@@ -13,43 +9,48 @@ export interface RangeTotals {
   sumY: number;
 }
 
-/**
- * Covers a node's index range with whole blocks where possible. `addBlocks` receives the offsets of
- * two prefix-sum rows, and `addPoints` the index ranges that remain at both ends.
- */
-function coverRange(
-  points: PointIndex,
-  { start, end }: QuadNode,
-  addPoints: (start: number, end: number) => void,
-  addBlocks: (startOffset: number, endOffset: number, typeCount: number) => void,
-): void {
-  const startRow = Math.ceil(start / BLOCK_SIZE);
-  const endRow = Math.floor(end / BLOCK_SIZE);
-  if (startRow >= endRow) {
-    addPoints(start, end);
-    return;
-  }
-  const typeCount = getTypeCount(points);
-  addPoints(start, startRow * BLOCK_SIZE);
-  addBlocks(startRow * typeCount, endRow * typeCount, typeCount);
-  addPoints(endRow * BLOCK_SIZE, end);
+/** The whole blocks within a node's index range. Empty, at `node.end`, when there are none. */
+function getBlockRange({ start, end }: QuadNode): { blocksStart: number; blocksEnd: number } {
+  const blocksStart = Math.ceil(start / BLOCK_SIZE) * BLOCK_SIZE;
+  const blocksEnd = end - (end % BLOCK_SIZE);
+  return blocksStart < blocksEnd
+    ? { blocksStart, blocksEnd }
+    : { blocksStart: end, blocksEnd: end };
 }
 
 /** Adds the node's point count per type code to `counts`. */
 export function addTypeCounts(points: PointIndex, node: QuadNode, counts: number[]): void {
   const { types, blockCounts } = points;
-  coverRange(
-    points,
-    node,
-    (start, end) => {
-      for (let index = start; index < end; index++) counts[types[index]!]! += 1;
-    },
-    (startOffset, endOffset, typeCount) => {
-      for (let type = 0; type < typeCount; type++) {
-        counts[type]! += blockCounts[endOffset + type]! - blockCounts[startOffset + type]!;
-      }
-    },
-  );
+  const { start, end } = node;
+  const { blocksStart, blocksEnd } = getBlockRange(node);
+  for (let index = start; index < blocksStart; index++) counts[types[index]!]! += 1;
+  for (let index = blocksEnd; index < end; index++) counts[types[index]!]! += 1;
+  if (blocksStart === blocksEnd) return;
+
+  const typeCount = getTypeCount(points);
+  const startOffset = (blocksStart / BLOCK_SIZE) * typeCount;
+  const endOffset = (blocksEnd / BLOCK_SIZE) * typeCount;
+  for (let type = 0; type < typeCount; type++) {
+    counts[type]! += blockCounts[endOffset + type]! - blockCounts[startOffset + type]!;
+  }
+}
+
+function scanTotals(
+  { xs, ys, types }: PointIndex,
+  start: number,
+  end: number,
+  typeMask: TypeMask,
+): RangeTotals {
+  let count = 0;
+  let sumX = 0;
+  let sumY = 0;
+  for (let index = start; index < end; index++) {
+    if (((typeMask >> types[index]!) & 1) === 0) continue;
+    count += 1;
+    sumX += xs[index]!;
+    sumY += ys[index]!;
+  }
+  return { count, sumX, sumY };
 }
 
 /** Count and coordinate sums of the node's points of the selected types. */
@@ -58,27 +59,21 @@ export function getRangeTotals(
   node: QuadNode,
   typeMask: TypeMask,
 ): RangeTotals {
-  const { xs, ys, types, blockCounts, blockSumsX, blockSumsY } = points;
-  const totals = { count: 0, sumX: 0, sumY: 0 };
-  coverRange(
-    points,
-    node,
-    (start, end) => {
-      for (let index = start; index < end; index++) {
-        if (!isTypeSelected(typeMask, types[index]!)) continue;
-        totals.count += 1;
-        totals.sumX += xs[index]!;
-        totals.sumY += ys[index]!;
-      }
-    },
-    (startOffset, endOffset, typeCount) => {
-      for (let type = 0; type < typeCount; type++) {
-        if (!isTypeSelected(typeMask, type)) continue;
-        totals.count += blockCounts[endOffset + type]! - blockCounts[startOffset + type]!;
-        totals.sumX += blockSumsX[endOffset + type]! - blockSumsX[startOffset + type]!;
-        totals.sumY += blockSumsY[endOffset + type]! - blockSumsY[startOffset + type]!;
-      }
-    },
-  );
-  return totals;
+  const { blocksStart, blocksEnd } = getBlockRange(node);
+  const head = scanTotals(points, node.start, blocksStart, typeMask);
+  if (blocksStart === blocksEnd) return head;
+
+  let { count, sumX, sumY } = scanTotals(points, blocksEnd, node.end, typeMask);
+  const { blockCounts, blockSumsX, blockSumsY } = points;
+  const typeCount = getTypeCount(points);
+  const startOffset = (blocksStart / BLOCK_SIZE) * typeCount;
+  const endOffset = (blocksEnd / BLOCK_SIZE) * typeCount;
+  for (let type = 0; type < typeCount; type++) {
+    const typeTotal = blockCounts[endOffset + type]! - blockCounts[startOffset + type]!;
+    if (typeTotal === 0 || ((typeMask >> type) & 1) === 0) continue;
+    count += typeTotal;
+    sumX += blockSumsX[endOffset + type]! - blockSumsX[startOffset + type]!;
+    sumY += blockSumsY[endOffset + type]! - blockSumsY[startOffset + type]!;
+  }
+  return { count: head.count + count, sumX: head.sumX + sumX, sumY: head.sumY + sumY };
 }

@@ -1,5 +1,9 @@
 import { createRecordCodec } from "@/services/data/recordCodec";
-import { buildRecordTable, readRecord, RECORD_TABLE_LAYOUT } from "@/services/data/recordTable";
+import {
+  buildRecordTable,
+  createRecordReader,
+  RECORD_TABLE_LAYOUT,
+} from "@/services/data/recordTable";
 import { decodeSections, encodeSections, type Sections } from "@/services/data/sectionFile";
 import {
   buildPointIndex,
@@ -19,7 +23,9 @@ const TOWNS_FILE_LAYOUT = {
 export const SIZE_CLASS_POPULATIONS = [500_000, 100_000, 20_000, 5_000, 0];
 export const CITY_DISTRICT_CLASS = SIZE_CLASS_POPULATIONS.length;
 
-export type TownsFile = Sections<typeof TOWNS_FILE_LAYOUT>;
+export interface TownsFile extends Sections<typeof TOWNS_FILE_LAYOUT> {
+  readRecord: (index: number) => string;
+}
 
 const { encodeRecord, decodeRecord } = createRecordCodec<
   Omit<Town, "lat" | "lon" | "population" | "isCityDistrict">
@@ -45,12 +51,13 @@ export function encodeTownsFile(towns: readonly Town[]): Uint8Array {
 }
 
 export function decodeTownsFile(bytes: Uint8Array): TownsFile {
-  return decodeSections(TOWNS_FILE_LAYOUT, bytes);
+  const sections = decodeSections(TOWNS_FILE_LAYOUT, bytes);
+  return { ...sections, readRecord: createRecordReader(sections) };
 }
 
 export function readTown(towns: TownsFile, index: number): Town {
   return {
-    ...decodeRecord(readRecord(towns, index)),
+    ...decodeRecord(towns.readRecord(index)),
     ...getPointCoordinates(towns, index),
     population: towns.populations[index]!,
     isCityDistrict: towns.types[index] === CITY_DISTRICT_CLASS,
