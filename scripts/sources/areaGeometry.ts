@@ -2,7 +2,7 @@ import { area as getAreaM2 } from "@turf/area";
 import type { MultiPolygon, Polygon, Position } from "geojson";
 import polylabel from "polylabel";
 import simplify from "simplify-js";
-import type { Ring } from "@/types/geometry";
+import type { Coordinates, Ring } from "@/types/geometry";
 import type { Place } from "@/types/place";
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "@/utils/distance";
 
@@ -107,5 +107,16 @@ export function getAreaGeometry(geometry: Polygon | MultiPolygon): AreaGeometry 
     extraOuterRings,
     innerRings: polygons.flatMap((rings) => rings.slice(1).map(toRing)),
     areaM2: Math.max(1, Math.round(areaM2)),
+  };
+}
+
+export function getPointGeometry({ lat, lon }: Coordinates): AreaGeometry {
+  return {
+    lat: roundCoordinate(lat),
+    lon: roundCoordinate(lon),
+    outline: null,
+    extraOuterRings: [],
+    innerRings: [],
+    areaM2: null,
   };
 }

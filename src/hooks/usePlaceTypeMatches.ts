@@ -1,8 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { createRecordByType } from "@/services/places/placeTypes";
 import { findMatchingPlaceTypes } from "@/services/search/matchingPlaceTypes";
-import type { PlaceType } from "@/types/place";
+import type { PlaceSubtype, PlaceType } from "@/types/place";
 import { foldText } from "@/utils/foldText";
+
+/** Subtypes whose names people use for the whole type. */
+const SYNONYM_SUBTYPES: Partial<Record<PlaceType, PlaceSubtype[]>> = {
+  offLeash: ["dogPark"],
+  activity: ["dogSchool", "dogClub"],
+  shelterCare: ["shelter", "boarding"],
+};
 
 interface PlaceTypeMatches {
   /** The type whose full name is `text`. */
@@ -17,7 +24,7 @@ export function usePlaceTypeMatches(text: string): PlaceTypeMatches {
   const namesByType = createRecordByType((type): string[] => [
     t(`placeTypes.${type}.name`),
     t(`placeTypes.${type}.plural`),
-    ...(type === "offLeash" ? [t("placeSubtypes.dogPark")] : []),
+    ...(SYNONYM_SUBTYPES[type] ?? []).map((subtype) => t(`placeSubtypes.${subtype}`)),
   ]);
   const types = findMatchingPlaceTypes(text, namesByType);
   const exactType = types.find((type) => namesByType[type].map(foldText).includes(foldText(text)));

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Bounds } from "@/types/geometry";
 import { containsCoordinates } from "@/utils/bounds";
-import { type AreaGeometry, getAreaGeometry, roundCoordinate } from "../areaGeometry";
+import { type AreaGeometry, getAreaGeometry, getPointGeometry } from "../areaGeometry";
 
 const positionSchema = z.tuple([z.number(), z.number()], z.number());
 const ringSchema = z
@@ -42,12 +42,5 @@ export function readFeatureGeometry(value: unknown, cityBounds: Bounds): AreaGeo
   }
 
   const [lon, lat] = geometry.coordinates;
-  return {
-    lat: roundCoordinate(lat),
-    lon: roundCoordinate(lon),
-    outline: null,
-    extraOuterRings: [],
-    innerRings: [],
-    areaM2: null,
-  };
+  return getPointGeometry({ lat, lon });
 }

@@ -1,7 +1,7 @@
 import type { PlaceType } from "@/types/place";
 import type { SourcePlace } from "../sourceTypes";
 import { createPlace } from "./createPlace";
-import { getPointGeometry } from "./elementGeometry";
+import { getPointGeometry } from "../areaGeometry";
 import type { Tags } from "./tags";
 
 function createSwissPlace(type: PlaceType, tags: Tags): SourcePlace {

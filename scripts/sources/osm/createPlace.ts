@@ -6,7 +6,7 @@ import { compileOpeningHours } from "../values/openingHours";
 import { parsePhoneNumbers } from "../values/phoneNumbers";
 import { getTimeZone } from "../values/timeZone";
 import { getAttributes, hasLimitedAvailability } from "./attributes";
-import { getPointGeometry } from "./elementGeometry";
+import { getPointGeometry } from "../areaGeometry";
 import { type ClassifiedObject, getPlaceId } from "./osmObject";
 import { getTagTexts } from "./tags";
 

@@ -2,21 +2,10 @@ import { area as getAreaM2 } from "@turf/area";
 import type { MultiPolygon, Polygon } from "geojson";
 import convertOsmToGeoJson from "osm2geojson-lite";
 import type { Coordinates } from "@/types/geometry";
-import { type AreaGeometry, getAreaGeometry, roundCoordinate } from "../areaGeometry";
+import { type AreaGeometry, getAreaGeometry, getPointGeometry } from "../areaGeometry";
 import type { OsmElement, OsmMember } from "./overpassFile";
 
 const RING_ROLES = ["outer", "inner", ""];
-
-export function getPointGeometry({ lat, lon }: Coordinates): AreaGeometry {
-  return {
-    lat: roundCoordinate(lat),
-    lon: roundCoordinate(lon),
-    outline: null,
-    extraOuterRings: [],
-    innerRings: [],
-    areaM2: null,
-  };
-}
 
 function countSegments(lines: unknown[][]): number {
   return lines.reduce((sum, line) => sum + line.length - 1, 0);

@@ -1,3 +1,4 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove } from "@react-navigation/native";
 import * as Haptics from "expo-haptics";
@@ -10,8 +11,8 @@ import type { StackScreenProps } from "@/app/navigation/routes";
 import { AppText } from "@/components/core/AppText";
 import { Button } from "@/components/core/Button";
 import { Card } from "@/components/core/Card";
+import { ConfirmDialog } from "@/components/core/ConfirmDialog";
 import { HeaderScreen } from "@/components/core/HeaderScreen";
-import { DiscardDialog } from "@/components/emergency/DiscardDialog";
 import { MyVetField } from "@/components/emergency/MyVetField";
 import { useMyVet } from "@/hooks/useMyVet";
 import { applyFormValues, myVetFormSchema } from "@/services/emergency/myVetForm";
@@ -86,7 +87,15 @@ export function MyVetScreen({ navigation }: StackScreenProps<"MyVet">): ReactEle
         </AppText>
       </HeaderScreen>
       {phase === "confirmingDiscard" && (
-        <DiscardDialog onKeep={() => setPhase("editing")} onDiscard={() => setPhase("finished")} />
+        <ConfirmDialog
+          icon={Pencil}
+          title={t("emergency.myVet.discard.title")}
+          message={t("emergency.myVet.discard.message")}
+          cancelLabel={t("emergency.myVet.discard.keep")}
+          confirmLabel={t("emergency.myVet.discard.confirm")}
+          onCancel={() => setPhase("editing")}
+          onConfirm={() => setPhase("finished")}
+        />
       )}
     </KeyboardAvoidingView>
   );

@@ -1,10 +1,12 @@
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TabScreenProps } from "@/app/navigation/routes";
 import { AppText } from "@/components/core/AppText";
 import { Button } from "@/components/core/Button";
 import { RowGroup } from "@/components/core/Card";
+import { ConfirmDialog } from "@/components/core/ConfirmDialog";
 import { HeaderScreen } from "@/components/core/HeaderScreen";
 import { NavigationRow } from "@/components/core/NavigationRow";
 import { SectionTitle } from "@/components/core/SectionTitle";
@@ -12,7 +14,6 @@ import { SkeletonRows } from "@/components/core/SkeletonRows";
 import { AreaRow } from "@/components/quiz/AreaRow";
 import { AreaSheet } from "@/components/quiz/AreaSheet";
 import { ProgressCard } from "@/components/quiz/ProgressCard";
-import { ResetProgressDialog } from "@/components/quiz/ResetProgressDialog";
 import { useFormatters } from "@/context/SettingsContext";
 import { useStore } from "@/context/StorageContext";
 import { QUIZ_AREAS, type QuizArea } from "@/services/quiz/questionBank";
@@ -108,7 +109,12 @@ export function QuizScreen({ navigation }: TabScreenProps<"Quiz">): ReactElement
         />
       )}
       {isResetDialogOpen && (
-        <ResetProgressDialog
+        <ConfirmDialog
+          icon={RotateCcw}
+          title={t("quiz.reset.title")}
+          message={t("quiz.reset.message")}
+          cancelLabel={t("common.cancel")}
+          confirmLabel={t("quiz.reset.confirm")}
           onConfirm={resetProgress}
           onCancel={() => setIsResetDialogOpen(false)}
         />

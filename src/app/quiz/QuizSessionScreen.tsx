@@ -1,10 +1,12 @@
 import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import LogOut from "lucide-react-native/icons/log-out";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { StackScreenProps } from "@/app/navigation/routes";
+import { ConfirmDialog } from "@/components/core/ConfirmDialog";
 import { DoubleTapGuard } from "@/components/quiz/DoubleTapGuard";
-import { LeaveExamDialog } from "@/components/quiz/LeaveExamDialog";
 import { QuestionView } from "@/components/quiz/QuestionView";
 import { SessionFooter } from "@/components/quiz/SessionFooter";
 import { SessionHeader } from "@/components/quiz/SessionHeader";
@@ -15,6 +17,7 @@ export function QuizSessionScreen({
   navigation,
   route,
 }: StackScreenProps<"QuizSession">): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { mode, questionIds } = route.params;
   const { session, selectOption, advanceSession } = useQuizSession(mode, questionIds);
@@ -60,7 +63,12 @@ export function QuizSessionScreen({
         )}
       </DoubleTapGuard>
       {blockedAction && (
-        <LeaveExamDialog
+        <ConfirmDialog
+          icon={LogOut}
+          title={t("quiz.exam.leaveTitle")}
+          message={t("quiz.exam.leaveMessage")}
+          cancelLabel={t("quiz.exam.stay")}
+          confirmLabel={t("quiz.exam.leave")}
           onConfirm={() => leaveExam(blockedAction)}
           onCancel={() => setBlockedAction(null)}
         />

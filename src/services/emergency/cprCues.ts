@@ -18,7 +18,7 @@ export interface CprCue {
   endMs: number;
 }
 
-export function getCprCue(elapsedMs: number, mode: CprMode): CprCue {
+function getCprCue(elapsedMs: number, mode: CprMode): CprCue {
   const cycleMs = COMPRESSION_PHASE_MS + (mode === "withBreaths" ? BREATH_PHASE_MS : 0);
   const cycleOffsetMs = elapsedMs % cycleMs;
   const isBreath = cycleOffsetMs >= COMPRESSION_PHASE_MS;

@@ -46,8 +46,6 @@ export const phoneNumbersSchema = z.strictObject({
   poisonLines: z.partialRecord(z.enum(COUNTRY_CODES), z.array(poisonLineSchema).min(1)),
 });
 
-export type FirstAidStep = z.infer<typeof firstAidStepSchema>;
-export type FirstAidGuide = z.infer<typeof firstAidGuideSchema>;
 export type FirstAidContent = z.infer<typeof firstAidContentSchema>;
 export type EmergencyNumber = z.infer<typeof emergencyNumberSchema>;
 export type PoisonLine = z.infer<typeof poisonLineSchema>;

@@ -26,7 +26,7 @@ export interface Formatters {
 }
 
 /** The app's English follows British conventions, such as "1 May". */
-export function getLocale(language: Language): string {
+function getLocale(language: Language): string {
   return language === "en" ? "en-GB" : language;
 }
 

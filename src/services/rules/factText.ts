@@ -65,7 +65,7 @@ export function describeBreedingSeason(
   );
 }
 
-export function describeMeasures(groups: readonly BreedGroup[], t: TFunction): string {
+function describeMeasures(groups: readonly BreedGroup[], t: TFunction): string {
   const measures = new Set(groups.flatMap((group) => group.measures));
   return [...measures].map((measure) => t(`rules.breeds.measures.${measure}`)).join(" · ");
 }
