@@ -11,16 +11,23 @@ declare module "i18next" {
 }
 
 /** A `require` inside a function keeps the other languages unread. */
-const LOCALE_LOADERS: Partial<Record<Language, () => ResourceKey>> = {
+const LOCALE_LOADERS: Record<Language, () => ResourceKey> = {
   en: () => en,
   de: () => require("@/locales/de.json"),
+  fr: () => require("@/locales/fr.json"),
+  it: () => require("@/locales/it.json"),
+  es: () => require("@/locales/es.json"),
+  nl: () => require("@/locales/nl.json"),
   pl: () => require("@/locales/pl.json"),
+  cs: () => require("@/locales/cs.json"),
+  da: () => require("@/locales/da.json"),
+  sv: () => require("@/locales/sv.json"),
 };
 
 /** Takes effect synchronously, since every locale is bundled. */
 export function applyLanguage(i18n: I18n, language: Language): void {
   if (!i18n.hasResourceBundle(language, "translation")) {
-    i18n.addResourceBundle(language, "translation", LOCALE_LOADERS[language]?.() ?? {});
+    i18n.addResourceBundle(language, "translation", LOCALE_LOADERS[language]());
   }
   if (i18n.language !== language) void i18n.changeLanguage(language);
 }
