@@ -45,7 +45,8 @@ export function RowGroupItem({ children, isFirst, isLast }: RowGroupItemProps): 
       className={clsx(
         "overflow-hidden border-x border-t border-border bg-surface",
         isFirst && "rounded-t-card",
-        isLast && "rounded-b-card border-b",
+        // On Android a border width that a recycled row loses becomes NaN, which clips all its content.
+        isLast ? "rounded-b-card border-b" : "border-b-0",
       )}
     >
       {children}
