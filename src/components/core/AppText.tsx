@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { FONT_FAMILIES, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -29,6 +29,8 @@ export const TEXT_PRESETS = {
 type TextPreset = keyof typeof TEXT_PRESETS;
 
 const DISPLAY_MAX_FONT_SCALE = 1.5;
+/** Baloo 2's ascent plus descent, as a multiple of `fontSize`. */
+const DISPLAY_LINE_HEIGHT_RATIO = 1.602;
 const GREEK_LETTER = /[\u0370-\u03ff]/;
 const CYRILLIC_LETTER = /[\u0400-\u04ff]/;
 
@@ -38,6 +40,16 @@ function getScriptOverride(text: string, { fontFamily }: TextStyle): TextStyle |
     return { fontFamily: undefined, fontWeight: fontFamily === regular ? "400" : "700" };
   }
   return fontFamily === display && CYRILLIC_LETTER.test(text) ? { fontFamily: heavy } : null;
+}
+
+/**
+ * iOS takes all that `lineHeight` lacks of the font's own line height from the top, which lifts the
+ * text and clips accents on capitals. This moves the text down by half of it, in the same space.
+ */
+function getBaselineCorrection({ fontFamily, fontSize, lineHeight }: TextStyle): TextStyle | null {
+  if (Platform.OS !== "ios" || fontFamily !== display || !fontSize || !lineHeight) return null;
+  const offset = (fontSize * DISPLAY_LINE_HEIGHT_RATIO - lineHeight) / 2;
+  return { paddingTop: offset, marginBottom: -offset };
 }
 
 interface AppTextProps extends TextProps {
@@ -55,12 +67,18 @@ export function AppText({
   const presetStyle = TEXT_PRESETS[preset];
   const override =
     typeof props.children === "string" ? getScriptOverride(props.children, presetStyle) : null;
+  const textStyle = StyleSheet.flatten<TextStyle>([
+    presetStyle,
+    override,
+    { color: colors[color] },
+    style,
+  ]);
   return (
     <Text
       maxFontSizeMultiplier={
         presetStyle.fontFamily === display ? DISPLAY_MAX_FONT_SCALE : undefined
       }
-      style={[{ ...presetStyle, ...override, color: colors[color] }, style]}
+      style={{ ...textStyle, ...getBaselineCorrection(textStyle) }}
       {...props}
     />
   );

@@ -12,6 +12,15 @@ import { IconButton } from "./IconButton";
 /** How far the first card of a screen reaches into the header. */
 const CONTENT_OVERLAP = 24;
 
+/** Above the content, where the iOS scroll bounce would split the header from the status bar. */
+const OVERSCROLL_STYLE = {
+  position: "absolute",
+  top: -400,
+  height: 400,
+  left: 0,
+  right: 0,
+} as const;
+
 export interface GradientHeaderProps {
   title: string;
   subtitle?: string;
@@ -33,39 +42,47 @@ export function GradientHeader({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <HeaderGradient
-      gradient={gradient}
-      style={{
-        paddingTop: insets.top + 10,
-        paddingBottom: isOverlapped ? CONTENT_OVERLAP + 20 : 20,
-        marginBottom: isOverlapped ? -CONTENT_OVERLAP : 12,
-        borderBottomLeftRadius: RADII.sheet,
-        borderBottomRightRadius: RADII.sheet,
-      }}
-    >
-      <View className="flex-row items-center gap-3 px-5">
-        {onBack && (
-          <IconButton variant="header" icon={ArrowLeft} label={t("common.back")} onPress={onBack} />
-        )}
-        <View className="flex-1">
-          <AppText role="heading" preset={onBack ? "title" : "hero"} color="onFill">
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText preset="captionStrong" color="onFill">
-              {subtitle}
+    <>
+      <HeaderGradient gradient={gradient} style={OVERSCROLL_STYLE} />
+      <HeaderGradient
+        gradient={gradient}
+        style={{
+          paddingTop: insets.top + 10,
+          paddingBottom: isOverlapped ? CONTENT_OVERLAP + 20 : 20,
+          marginBottom: isOverlapped ? -CONTENT_OVERLAP : 12,
+          borderBottomLeftRadius: RADII.sheet,
+          borderBottomRightRadius: RADII.sheet,
+        }}
+      >
+        <View className="flex-row items-center gap-3 px-5">
+          {onBack && (
+            <IconButton
+              variant="header"
+              icon={ArrowLeft}
+              label={t("common.back")}
+              onPress={onBack}
+            />
+          )}
+          <View className="flex-1">
+            <AppText role="heading" preset={onBack ? "title" : "hero"} color="onFill">
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText preset="captionStrong" color="onFill">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {onOpenSettings && (
+            <IconButton
+              variant="header"
+              icon={Settings}
+              label={t("common.settings")}
+              onPress={onOpenSettings}
+            />
+          )}
         </View>
-        {onOpenSettings && (
-          <IconButton
-            variant="header"
-            icon={Settings}
-            label={t("common.settings")}
-            onPress={onOpenSettings}
-          />
-        )}
-      </View>
-    </HeaderGradient>
+      </HeaderGradient>
+    </>
   );
 }
