@@ -76,6 +76,16 @@ test("a country that fails to load is not called removed, and Retry opens the pl
   expect(await screen.findByLabelText("Personal note")).toBeOnTheScreen();
 });
 
+test("a Retry that fails again keeps the same dialog mounted", async () => {
+  const dataSource = createTestDataSource();
+  dataSource.failingFileNames.add(getCountryFileName("details", "CH"));
+  const { pressButton } = await renderSaved({ dataSource });
+  await pressButton(/Details could not be loaded/);
+  const retryButton = await screen.findByRole("button", { name: "Retry" });
+  await pressButton("Retry");
+  expect(retryButton).toBeOnTheScreen();
+});
+
 test("a failed storage read is not the empty state, and Retry lists the favourites", async () => {
   const storage = await createFavouritesStorage([FAVOURITE]);
   storage.shouldFail = (_operation, key) => key.startsWith("favourites");

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { BERN, MEADOW } from "../fixtures/places";
 import { renderApp } from "../support/renderApp";
 
@@ -19,6 +19,17 @@ test("outside all zones the card gives the region's rule and directions to an of
   expect(screen.getByRole("heading", { name: "Rule in Bern" })).toBeOnTheScreen();
   await pressButton("Directions");
   expect(linkService.openUrl).toHaveBeenCalledWith(expect.stringContaining("46.952,7.45"));
+});
+
+test("a toast shows inside the sheet's modal, which covers the rest of the app", async () => {
+  const { pressButton, linkService } = await renderApp({ position: BERN });
+  linkService.openUrl.mockRejectedValue(new Error("No handler"));
+  await pressButton(CHIP);
+  await screen.findByRole("heading", { name: "Local rules decide" });
+  await pressButton("Directions");
+
+  const [modal] = screen.container.queryAll((node) => node.type === "Modal");
+  expect(await within(modal!).findByText("Could not open the link.")).toBeOnTheScreen();
 });
 
 test("without a position the card asks for one and links to the rules of the region in view", async () => {

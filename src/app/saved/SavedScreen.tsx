@@ -49,8 +49,8 @@ function SavedContent({ value, status, store, navigation }: SavedContentProps): 
   async function openFavourite(favourite: Favourite): Promise<void> {
     const lookup = await fetchLookup(favourite);
     if (!navigation.isFocused()) return;
+    setMissingPlace(lookup.status === "found" ? null : { favourite, status: lookup.status });
     if (lookup.status === "found") navigation.navigate("PlaceDetail", { place: lookup.place });
-    else setMissingPlace({ favourite, status: lookup.status });
   }
 
   if (status === "loading" || favourites.length === 0) {

@@ -35,7 +35,11 @@ export function Dialog({
       animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={onDismiss}
     >
-      <ScrollView className="bg-scrim" contentContainerClassName="grow justify-center px-6 py-16">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="bg-scrim"
+        contentContainerClassName="grow justify-center px-6 py-16"
+      >
         <View className="w-full max-w-96 gap-5 self-center rounded-sheet bg-surface p-5 pt-7">
           <View className="items-center gap-1">
             <IconTile icon={icon} tone={tone} shape="disc" />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ToastHost } from "./ToastHost";
 
 interface OverlayProps {
   /** Called by Android's Back. */
@@ -18,6 +19,8 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
         <View tabIndex={-1} className="flex-1 outline-none">
           {children}
         </View>
+        {/* A modal covers the app's own `ToastHost`. */}
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

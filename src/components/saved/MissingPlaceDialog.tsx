@@ -56,7 +56,8 @@ export function MissingPlaceDialog({
           <Button
             className="w-full"
             label={t("common.retry")}
-            onPress={() => closeAndRun(onRetry)}
+            // Stays open: iOS cannot present the next failure's dialog while this one fades out.
+            onPress={() => onRetry(favourite)}
           />
         )}
         <Button
