@@ -70,10 +70,13 @@ export function LocateControl({ onLocate }: { onLocate: () => void }): ReactElem
   if (status === "locating") {
     return (
       <View
+        accessible
+        role="progressbar"
+        aria-label={t("location.locating")}
         className="h-[52px] w-[52px] items-center justify-center rounded-full bg-surface"
         style={SHADOWS.floating}
       >
-        <ActivityIndicator color={colors.accentText} aria-label={t("location.locating")} />
+        <ActivityIndicator aria-hidden color={colors.accentText} />
       </View>
     );
   }
