@@ -1,9 +1,9 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, useState, type ReactElement, type ReactNode } from "react";
 import { EUROPE_CAMERA } from "@/services/map/camera";
 import type { Coordinates } from "@/types/geometry";
 import { useRequiredContext } from "./useRequiredContext";
 
-const MapCenterContext = createContext<Coordinates>(EUROPE_CAMERA);
+export const MapCenterContext = createContext<Coordinates>(EUROPE_CAMERA);
 const SetMapCenterContext = createContext<((center: Coordinates) => void) | null>(null);
 
 /** Shares the map's centre with the screens that measure from it when there is no position. */
@@ -14,10 +14,6 @@ export function MapCenterProvider({ children }: { children: ReactNode }): ReactE
       <MapCenterContext value={center}>{children}</MapCenterContext>
     </SetMapCenterContext>
   );
-}
-
-export function useMapCenter(): Coordinates {
-  return useContext(MapCenterContext);
 }
 
 export function useSetMapCenter(): (center: Coordinates) => void {

@@ -1,5 +1,6 @@
+import { use } from "react";
 import { useLocation } from "@/context/LocationContext";
-import { useMapCenter } from "@/context/MapCenterContext";
+import { MapCenterContext } from "@/context/MapCenterContext";
 import type { Town } from "@/types/geography";
 import type { Coordinates } from "@/types/geometry";
 
@@ -15,10 +16,10 @@ export type NearbyOrigin = PositionOrigin | { kind: "town"; coordinates: Town };
 /** Where distances are measured from: the position, else the map centre. */
 export function useDistanceOrigin(): DistanceOrigin {
   const { position } = useLocation();
-  const mapCenter = useMapCenter();
+  // With a position, the conditional `use` spares hidden tabs a render on every map move.
   return position
     ? { kind: "position", coordinates: position }
-    : { kind: "mapCenter", coordinates: mapCenter };
+    : { kind: "mapCenter", coordinates: use(MapCenterContext) };
 }
 
 /** Where "nearest" lists start from: a town that the user picked, else the position. */

@@ -7,6 +7,7 @@ import { createI18n } from "@/services/i18n/createI18n";
 import type { MapMarker } from "@/services/map/clusters";
 import type { MapOutline } from "@/services/map/outlines";
 import type { Ring } from "@/types/geometry";
+import { getWorldSizePx } from "@/utils/mercator";
 import { ProviderMap } from "./ProviderMap";
 
 const mockCommands = { animateCamera: jest.fn(), setCamera: jest.fn(), animateToRegion: jest.fn() };
@@ -220,6 +221,32 @@ describe("markers", () => {
     const map = await renderMap({ markers: ["b", "c", "d"].map(createCluster) });
     await map.setMarkers(["a", "d", "b"].map(createCluster));
     expect(getMarkerIds()).toEqual(["b", "d", "a"]);
+  });
+
+  it("renders no retained marker again after a 10 px pan", async () => {
+    const createMarkers = () => [
+      createCluster("a"),
+      { kind: "place", key: "CH/0", type: "vet", lat: 47, lon: 7 } as MapMarker,
+    ];
+    // Each render of `ProviderMarker` creates a new `coordinate` object.
+    const getCoordinates = () => findElements("Marker").map((marker) => marker.props.coordinate);
+    const map = await renderMap({ initialCamera: TARGET_CAMERA, markers: createMarkers() });
+    await emitMapEvent("onMapReady");
+    const [clusterCoordinate, placeCoordinate] = getCoordinates();
+    const degreesPerPixel = 360 / getWorldSizePx(TARGET_CAMERA.zoom);
+
+    await emitMapEvent("onRegionChangeComplete", {
+      latitude: TARGET_CENTER.latitude,
+      longitude: TARGET_CENTER.longitude + 10 * degreesPerPixel,
+      latitudeDelta: map.size.height * degreesPerPixel,
+      longitudeDelta: map.size.width * degreesPerPixel,
+    });
+    await map.setMarkers([...createMarkers(), createCluster("b")]);
+
+    expect(map.onCameraChange).toHaveBeenCalledTimes(1);
+    expect(getMarkerIds()).toEqual(["a", "CH/0", "b"]);
+    expect(getCoordinates()[0]).toBe(clusterCoordinate);
+    expect(getCoordinates()[1]).toBe(placeCoordinate);
   });
 
   it("defers marker changes until the app is in the foreground", async () => {
