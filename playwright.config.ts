@@ -21,10 +21,18 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
     locale: "en-GB",
     timezoneId: "Europe/Zurich",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Desktop Chromium otherwise renders two hidden address-bar pages for every test.
+      args: ["--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup"],
+    },
   },
-  projects: [{ name: "browser", testDir: "test/browser", testMatch: "*.spec.ts" }],
+  projects: [
+    { name: "browser", testDir: "test/browser", testMatch: "*.spec.ts" },
+    { name: "screenshots", testDir: "test/screenshots", testMatch: "*.spec.ts" },
+  ],
   webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },
 });

@@ -11,6 +11,10 @@ function createLocationService(query: URLSearchParams): LocationService {
   return createFakeLocationService(scenario as LocationScenario, position);
 }
 
+function CrashingMap(): never {
+  throw new Error("Simulated render failure");
+}
+
 /** Stand-ins for the phone's services, set up by the query parameters in docs/preview.md. */
 export function createPreviewDependencies(query: URLSearchParams): AppDependencies {
   const fixedDate = query.get("date");
@@ -32,7 +36,7 @@ export function createPreviewDependencies(query: URLSearchParams): AppDependenci
       failingName: query.get("failFile"),
       hangingName: query.get("hangFile"),
     }),
-    MapBackground: OfflineMap,
+    MapBackground: query.has("crash") ? CrashingMap : OfflineMap,
     locationService: createLocationService(query),
     networkService: {
       watchConnection: (listener) => {
