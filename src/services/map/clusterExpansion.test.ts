@@ -54,7 +54,7 @@ test("zooms to a view that shows all members in several markers, or lists insepa
         }
       },
     ),
-    { seed: 9, numRuns: 60 },
+    { seed: 9, numRuns: 60, endOnFailure: true },
   );
 });
 

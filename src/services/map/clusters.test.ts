@@ -16,7 +16,8 @@ import {
 import { getCameraBounds } from "./camera";
 import { countPlacesByType, getMapMarkers, getZoomStep, type MapMarker } from "./clusters";
 
-const RUN_OPTIONS = { seed: 9, numRuns: 80 };
+// Shrinking a failing list of this length takes minutes.
+const RUN_OPTIONS = { seed: 9, numRuns: 80, endOnFailure: true };
 const ALL_TYPES = getTypeMask(PLACE_TYPES);
 const BERN_BOUNDS = getCameraBounds({ ...BERN, zoom: 12 }, PHONE_SIZE);
 

@@ -47,7 +47,7 @@ test("matches a scan across borders, with types, flags and a radius", async () =
       expect(items.map((item) => item.distanceM)).toEqual(expectedDistancesM);
       expect(items.every(({ place }) => isMatch(place))).toBe(true);
     }),
-    { seed: 9, numRuns: 50 },
+    { seed: 9, numRuns: 50, endOnFailure: true },
   );
 });
 

@@ -72,11 +72,11 @@ export function createPlaceRepository({ readManifest, readDataFile }: DataSource
     return (index: number): Place => {
       const { type, lat, lon } = getPlacePoint(points, index);
       return {
-        ...details.readDetails(index),
         type,
         lat,
         lon,
         countryCode,
+        ...details.readDetails(index),
         ...readPlaceOutline(outlines, index),
       };
     };

@@ -42,7 +42,7 @@ test.each([
         );
       },
     ),
-    { seed: 9, numRuns: 100 },
+    { seed: 9, numRuns: 100, endOnFailure: true },
   );
 });
 

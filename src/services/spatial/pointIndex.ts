@@ -29,14 +29,17 @@ export interface TypedPoint extends Coordinates {
 
 /** Returns a sorted copy. Items at the same position keep their order. */
 export function sortByMortonOrder<Item extends Coordinates>(items: readonly Item[]): Item[] {
+  const xs = Uint32Array.from(items, (item) => toGridX(item.lon));
+  const ys = Uint32Array.from(items, (item) => toGridY(item.lat));
   return items
-    .map((item) => ({ item, x: toGridX(item.lon), y: toGridY(item.lat) }))
+    .map((_item, index) => index)
     .sort((first, second) => {
       // The axis with the highest differing bit decides, which avoids 64-bit Morton codes.
-      const isYDecisive = Math.clz32(first.y ^ second.y) <= Math.clz32(first.x ^ second.x);
-      return isYDecisive ? first.y - second.y : first.x - second.x;
+      const isYDecisive =
+        Math.clz32(ys[first]! ^ ys[second]!) <= Math.clz32(xs[first]! ^ xs[second]!);
+      return isYDecisive ? ys[first]! - ys[second]! : xs[first]! - xs[second]!;
     })
-    .map(({ item }) => item);
+    .map((index) => items[index]!);
 }
 
 function getBlockRowCount(pointCount: number): number {
