@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { listQuestions } from "@/services/quiz/questionBank";
 import { EXAM_LENGTH } from "@/services/quiz/questionSelection";
 import type { AppDriver } from "../AppDriver";
@@ -86,7 +87,10 @@ export const QUIZ_SCENES: Scene[] = [
     isTopOnly: true,
     async runSteps(app) {
       await startExam(app);
-      await app.page.getByRole("radio").first().click();
+      // A click that the double-tap guard rejects is retried after scrolling, which hides the question.
+      const option = app.page.getByRole("radio").first();
+      await expect(option).toHaveCSS("pointer-events", "auto");
+      await option.click();
       await app.waitForText(app.t("quiz.exam.confirm"));
     },
   },
