@@ -7,7 +7,7 @@ const NEIGHBOUR_DISTANCE_M = 2000;
 const MAX_NEIGHBOUR_COUNT = 3;
 
 export type DetectedRegion =
-  | { status: "locating" | "noPosition" }
+  | { status: "locating" | "loading" | "noPosition" }
   | { status: "failed"; retry: () => unknown }
   /** `regionId` is null outside all regions. */
   | { status: "located"; regionId: RegionId | null; neighbourIds: RegionId[] };
@@ -21,7 +21,7 @@ export function useDetectedRegion(): DetectedRegion {
     return { status: status === "checking" || status === "locating" ? "locating" : "noPosition" };
   }
   if (isError) return { status: "failed", retry: refetch };
-  if (!regionIndex) return { status: "locating" };
+  if (!regionIndex) return { status: "loading" };
   return {
     status: "located",
     regionId: regionIndex.locateCoordinates(position)?.regionId ?? null,

@@ -13,7 +13,7 @@ export function useFavouriteRemoval(store: FavouritesStore): (favourite: Favouri
     void removeFavourite(store, favourite);
     showToast({
       message: t("saved.removed"),
-      action: { label: t("saved.undo"), onPress: () => void addFavourite(store, favourite) },
+      action: { label: t("common.undo"), onPress: () => void addFavourite(store, favourite) },
     });
   };
 }

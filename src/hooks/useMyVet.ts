@@ -25,7 +25,7 @@ export function useMyVet(): MyVetState {
     if (!myVet) return;
     showToast({
       message: t("emergency.myVet.replaced", { name: myVet.name }),
-      action: { label: t("emergency.myVet.undo"), onPress: () => saveMyVet(myVet) },
+      action: { label: t("common.undo"), onPress: () => saveMyVet(myVet) },
     });
   }
 

@@ -70,3 +70,11 @@ test("sample places are labelled as such", async ({ page }) => {
 
   await expect(page.getByText("Sample places")).toBeVisible();
 });
+
+test("with reduced motion the map still draws the markers at the position", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+
+  await openPreview(page, { position: BERN_POSITION });
+
+  await expect(page.getByRole("button", { name: "Dog zone" })).toBeVisible();
+});

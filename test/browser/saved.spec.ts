@@ -22,7 +22,7 @@ test("Undo restores a swiped place with its note", async ({ page }) => {
   const app = await openScene(page, getScene("saved-undo"), OPTIONS);
   await expect(app.getControl(MEADOW_NAME)).toBeHidden();
 
-  await app.pressControl(app.t("saved.undo"));
+  await app.pressControl(app.t("common.undo"));
 
   await expect(app.getControl(MEADOW_NAME)).toContainText("Shady corner");
 });

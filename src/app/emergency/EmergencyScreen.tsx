@@ -29,6 +29,10 @@ export function EmergencyScreen({ navigation }: TabScreenProps<"Emergency">): Re
   const chooseTown = () => navigation.navigate("TownPicker");
   const editMyVet = () => navigation.navigate("MyVet");
 
+  // With no vet in range, the message above the steps refers to these numbers.
+  const hasNoVetInRange = vets.status === "ready" && vets.listedVets.length === 0;
+  const emergencyNumbers = vets.origin && <EmergencyNumbers origin={vets.origin} />;
+
   return (
     <HeaderScreen
       gradient="emergency"
@@ -41,10 +45,11 @@ export function EmergencyScreen({ navigation }: TabScreenProps<"Emergency">): Re
         onEditMyVet={editMyVet}
         onChooseTown={chooseTown}
       />
+      {hasNoVetInRange && emergencyNumbers}
       <StepCards onOpenCprGuide={() => openGuide("noBreathing")} />
       <FirstAidDisclaimer />
       <VetSection vets={vets} onOpenPlace={openPlace} onChooseTown={chooseTown} />
-      {vets.origin && <EmergencyNumbers origin={vets.origin} />}
+      {!hasNoVetInRange && emergencyNumbers}
       <MyVetLink onPress={editMyVet} />
       <GuideList onOpenGuide={openGuide} />
     </HeaderScreen>

@@ -136,6 +136,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<"Map">): ReactEl
           </View>
           <Button
             variant="emergency"
+            maxFontScale={1.3}
             icon={Siren}
             label={t("tabs.Emergency")}
             style={SHADOWS.floating}

@@ -1,14 +1,12 @@
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Navigation from "lucide-react-native/icons/navigation";
 import Share from "lucide-react-native/icons/share-2";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { Button } from "@/components/core/Button";
 import { ButtonRow } from "@/components/core/ButtonRow";
-import { IconButton } from "@/components/core/IconButton";
 import { NoGuaranteeFooter } from "@/components/core/NoGuaranteeFooter";
 import { MyVetToggle } from "@/components/emergency/MyVetToggle";
 import { PlaceExtract } from "@/components/place/PlaceExtract";
@@ -16,11 +14,14 @@ import { PlaceFacts } from "@/components/place/PlaceFacts";
 import { PlaceHeading } from "@/components/place/PlaceHeading";
 import { PlaceLinks } from "@/components/place/PlaceLinks";
 import { PlaceStats } from "@/components/place/PlaceStats";
-import { FavouriteButton } from "@/components/saved/FavouriteButton";
+import { PlaceTopBar } from "@/components/place/PlaceTopBar";
 import { PlaceNote } from "@/components/saved/PlaceNote";
 import { RADII } from "@/constants/theme";
 import { usePlaceActions } from "@/hooks/usePlaceActions";
 import { useScrollIntoView } from "@/hooks/useScrollIntoView";
+
+/** The scroll offset at which the map extract has passed beneath the top bar. */
+const OPAQUE_BAR_OFFSET = 140;
 
 export function PlaceDetailScreen({
   navigation,
@@ -31,6 +32,7 @@ export function PlaceDetailScreen({
   const insets = useSafeAreaInsets();
   const { openDirections, sharePlace } = usePlaceActions();
   const { scrollViewRef, contentRef, targetRef, ...noteScroll } = useScrollIntoView();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View className="flex-1 bg-background">
@@ -38,6 +40,10 @@ export function PlaceDetailScreen({
         <ScrollView
           ref={scrollViewRef}
           onLayout={noteScroll.onScrollViewLayout}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_BAR_OFFSET)
+          }
+          scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
         >
@@ -87,19 +93,7 @@ export function PlaceDetailScreen({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-4 flex-row justify-between"
-        style={{ top: insets.top + 8 }}
-      >
-        <IconButton
-          variant="floating"
-          icon={ArrowLeft}
-          label={t("common.back")}
-          onPress={navigation.goBack}
-        />
-        <FavouriteButton place={place} />
-      </View>
+      <PlaceTopBar place={place} isOpaque={isScrolled} onBack={navigation.goBack} />
     </View>
   );
 }

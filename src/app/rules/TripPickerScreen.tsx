@@ -4,9 +4,13 @@ import type { StackScreenProps } from "@/app/navigation/routes";
 import { Button } from "@/components/core/Button";
 import { RegionList } from "@/components/rules/RegionList";
 import type { RegionId } from "@/constants/regions";
+import { useSettings } from "@/context/SettingsContext";
+import { joinDetails } from "@/services/places/placeText";
+import { getRegion } from "@/services/regions/regionNames";
 
 export function TripPickerScreen({ navigation }: StackScreenProps<"TripPicker">): ReactElement {
   const { t } = useTranslation();
+  const { language } = useSettings();
   const [regionIds, setRegionIds] = useState<RegionId[]>([]);
   const isEmpty = regionIds.length === 0;
 
@@ -19,7 +23,11 @@ export function TripPickerScreen({ navigation }: StackScreenProps<"TripPicker">)
   return (
     <RegionList
       selectedIds={regionIds}
-      hint={t("rules.trip.pickHint")}
+      hint={
+        isEmpty
+          ? t("rules.trip.pickHint")
+          : joinDetails(regionIds.map((id) => getRegion(id).names[language]))
+      }
       action={
         <Button
           disabled={isEmpty}

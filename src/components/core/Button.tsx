@@ -25,6 +25,8 @@ interface ButtonProps extends Omit<PressableProps, "children"> {
   icon?: LucideIcon;
   /** 44 px high instead of 50, for use inside a row. */
   isCompact?: boolean;
+  /** For a button that shares a line of fixed width. */
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -32,6 +34,7 @@ export function Button({
   variant = "primary",
   icon,
   isCompact = false,
+  maxFontScale,
   className,
   ...props
 }: ButtonProps): ReactElement {
@@ -50,7 +53,12 @@ export function Button({
       {...props}
     >
       {icon && <Icon icon={icon} color={foreground} size={18} />}
-      <AppText preset="button" color={foreground} className="shrink text-center">
+      <AppText
+        preset="button"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </Pressable>

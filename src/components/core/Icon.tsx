@@ -23,6 +23,7 @@ export function Icon({
       color={colors[color]}
       fill={isFilled ? colors[color] : "none"}
       strokeWidth={2.1}
+      style={{ flexShrink: 0 }}
     />
   );
 }

@@ -55,7 +55,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
         onClose={onClose}
         backdropComponent={Backdrop}
-        backgroundStyle={{ backgroundColor: colors.background, borderRadius: RADII.sheet }}
+        backgroundStyle={{
+          backgroundColor: colors.background,
+          borderRadius: RADII.sheet,
+          borderWidth: 1,
+          borderColor: colors.border,
+        }}
         handleComponent={Handle}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 20 }}>

@@ -2,6 +2,8 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/core/AppText";
 import { RowGroup } from "@/components/core/Card";
 import { ListRow } from "@/components/core/ListRow";
 import { Notice } from "@/components/core/Notice";
@@ -37,12 +39,15 @@ function CountryNumbers({ countryCode }: { countryCode: CountryCode }): ReactEle
       />
       <RowGroup>
         {lines.map(({ name, number, purpose }) => (
-          <ListRow
-            key={name}
-            title={joinDetails([name, number.replace(/ /g, "\u00a0")])}
-            subtitle={purpose}
-            trailing={<CallButton name={`${name} ${number}`} phoneNumber={number} />}
-          />
+          <View key={name}>
+            <ListRow
+              title={joinDetails([name, number.replace(/ /g, "\u00a0")])}
+              trailing={<CallButton name={`${name} ${number}`} phoneNumber={number} />}
+            />
+            <AppText preset="caption" color="textMuted" className="-mt-1 px-4 pb-3">
+              {purpose}
+            </AppText>
+          </View>
         ))}
       </RowGroup>
     </>

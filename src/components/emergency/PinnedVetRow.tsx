@@ -7,7 +7,7 @@ import { VetSummary, type VetSummaryProps } from "./VetSummary";
 export function PinnedVetRow(props: Omit<VetSummaryProps, "isCompact">): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-2 px-3.5 py-2.5">
-      <View className="shrink grow basis-36">
+      <View className="shrink grow basis-28">
         <VetSummary isCompact {...props} />
       </View>
       <CallButton name={props.name} phoneNumber={props.phoneNumber} />

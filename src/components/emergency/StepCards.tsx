@@ -14,9 +14,9 @@ export function StepCards({ onOpenCprGuide }: { onOpenCprGuide: () => void }): R
   const { t } = useTranslation();
   const { steps } = useFirstAidContent();
   return (
-    <View className="gap-2.5">
+    <View className="gap-2">
       {steps.map(({ title, body }, index) => (
-        <Card key={title} className="gap-2.5 p-3.5">
+        <Card key={title} className="gap-2 px-3.5 py-3">
           <View
             accessible
             aria-label={t("emergency.stepLabel", { number: index + 1, title, body })}

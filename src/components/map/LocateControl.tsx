@@ -41,7 +41,8 @@ export function LocateControl({ onLocate }: { onLocate: () => void }): ReactElem
     return (
       <View
         aria-live="polite"
-        className="gap-3 self-stretch rounded-card bg-surface p-4"
+        // The margin leaves the map's credit and logo visible.
+        className="mb-6 gap-3 self-stretch rounded-card bg-surface p-4"
         style={SHADOWS.floating}
       >
         <AppText maxFontSizeMultiplier={1.5}>{remedy.message}</AppText>

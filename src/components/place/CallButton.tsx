@@ -49,7 +49,13 @@ export function CallButton({ name, phoneNumber, className }: CallButtonProps): R
           message={t("call.failedMessage")}
           onDismiss={closeDialog}
         >
-          <AppText selectable preset="hero" className="text-center">
+          <AppText
+            selectable
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            preset="hero"
+            className="text-center"
+          >
             {formatPhoneNumber(failedNumber)}
           </AppText>
           <Button variant="neutral" label={t("common.close")} onPress={closeDialog} />

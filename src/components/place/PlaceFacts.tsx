@@ -34,7 +34,7 @@ export function PlaceFacts({ place }: { place: Place }): ReactElement | null {
     openingHours && (
       <ListRow key="hours" title={t("hours.title")} leading={<IconTile icon={Clock} />}>
         <AppText preset="caption" color="textSecondary">
-          {openingHours.replace(/;\s*/g, "\n")}
+          {openingHours.replace(/;\s*/g, "\n").replace(/,\s*/g, ", ")}
         </AppText>
         <AppText preset="caption" color="textMuted">
           {t("hours.holidays")}

@@ -7,10 +7,13 @@ import { AppText } from "@/components/core/AppText";
 import { Badge } from "@/components/core/Badge";
 import { Notice } from "@/components/core/Notice";
 import type { Tone } from "@/components/core/tones";
+import { describeCondition } from "@/services/places/conditionText";
 import { describePlace, getPlaceCaveats, getPlaceTitle } from "@/services/places/placeText";
 import type { Place, PlaceType } from "@/types/place";
 import { DatasetNotice } from "./DatasetNotice";
 import { PLACE_TYPE_ICONS } from "./placeTypeIcons";
+
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 const TYPE_TONES: Partial<Record<PlaceType, Tone>> = {
   offLeash: "success",
@@ -23,8 +26,9 @@ const TYPE_TONES: Partial<Record<PlaceType, Tone>> = {
 
 export function PlaceHeading({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
+  const title = getPlaceTitle(place, t);
   const caveats = getPlaceCaveats(place, t);
-  const tone = TYPE_TONES[place.type] ?? "accent";
+  const tone = TYPE_TONES[place.type] ?? "neutral";
   // Green would promise what a condition may take back.
   const isQualified = tone === "success" && caveats.length > 0;
   return (
@@ -40,11 +44,11 @@ export function PlaceHeading({ place }: { place: Place }): ReactElement {
         ))}
         <DatasetNotice />
       </View>
-      {place.attributes.conditions?.map(({ text }) => (
-        <Notice key={text} icon={Clock} message={text} />
+      {place.attributes.conditions?.map((condition) => (
+        <Notice key={condition.text} icon={Clock} message={describeCondition(condition, t)} />
       ))}
-      <AppText role="heading" preset="title">
-        {getPlaceTitle(place, t)}
+      <AppText role="heading" preset={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}>
+        {title}
       </AppText>
       <AppText color="textSecondary">{describePlace(place, t)}</AppText>
     </View>

@@ -22,7 +22,8 @@ const STATUS_STYLES: Record<
   { container: string; marker: string; icon?: LucideIcon }
 > = {
   idle: { container: "border-borderStrong bg-surface", marker: "bg-inputFill" },
-  selected: { container: "border-accentText bg-accentSurface", marker: "bg-buttonFill" },
+  // Neutral, since coral would read as a wrong answer.
+  selected: { container: "border-textPrimary bg-inputFill", marker: "bg-textPrimary" },
   chosenCorrect: CORRECT_STYLE,
   missedCorrect: CORRECT_STYLE,
   chosenWrong: { container: "border-dangerText bg-dangerSurface", marker: "bg-danger", icon: X },
@@ -71,7 +72,7 @@ export function OptionButton({
         ) : (
           <AppText
             preset="captionStrong"
-            color={isSelected ? "onFill" : "textSecondary"}
+            color={isSelected ? "surface" : "textSecondary"}
             maxFontSizeMultiplier={1.4}
           >
             {OPTION_LETTERS[displayIndex]}

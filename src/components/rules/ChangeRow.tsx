@@ -32,6 +32,7 @@ export function ChangeRow({
         <Button
           variant="text"
           isCompact
+          maxFontScale={1.3}
           className="-mr-2"
           label={t("common.change")}
           aria-label={changeLabel}

@@ -22,6 +22,7 @@ export function RegionRequest({ detection, onChooseRegion }: RegionRequestProps)
   const remedy = useLocationRemedy();
   const messageProps = {
     locating: { icon: LocateFixed, title: t("location.locating") },
+    loading: { icon: LocateFixed, title: t("common.loading") },
     noPosition: { icon: MapPin, title: t("rules.region.noPosition"), message: remedy?.message },
     failed: { icon: TriangleAlert, title: t("rules.region.failed") },
     located: {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/core/AppText";
-import { RowGroup } from "@/components/core/Card";
+import { Card, RowGroup } from "@/components/core/Card";
 import { NavigationRow } from "@/components/core/NavigationRow";
 import type { RegionId } from "@/constants/regions";
 import { useSettings } from "@/context/SettingsContext";
@@ -51,29 +51,29 @@ export function TripStop({ regionId, stopNumber, onOpenRules }: TripStopProps): 
           )}
         </View>
       </View>
-      <RowGroup>
-        <View className="gap-3 p-4">
-          {assessment && <BreedStatusDetails assessment={assessment} />}
+      <Card className="gap-3 p-4">
+        {assessment && <BreedStatusDetails assessment={assessment} />}
+        <VisitorsNote
+          title={t("rules.text.visitors")}
+          text={getRuleText(rules, language).visitors}
+          language={language}
+        />
+        {nationalRules && isListedNationally && (
           <VisitorsNote
-            title={t("rules.text.visitors")}
-            text={getRuleText(rules, language).visitors}
+            title={t("rules.text.nationalVisitors")}
+            text={getRuleText(nationalRules, language).visitors}
             language={language}
           />
-          {nationalRules && isListedNationally && (
-            <VisitorsNote
-              title={t("rules.text.nationalVisitors")}
-              text={getRuleText(nationalRules, language).visitors}
-              language={language}
-            />
-          )}
-        </View>
+        )}
+      </Card>
+      <LeashSummary regionId={regionId} />
+      <RowGroup>
         <NavigationRow
           icon={Scale}
           title={t("rules.trip.allRules", { region: name })}
           onPress={onOpenRules}
         />
       </RowGroup>
-      <LeashSummary regionId={regionId} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from "@/components/core/AppText";
 import { ListRow } from "@/components/core/ListRow";
 import { OpeningStatusText } from "@/components/place/OpeningStatusText";
 import { PlaceTypeTile } from "@/components/place/PlaceTypeTile";
+import { describeCondition } from "@/services/places/conditionText";
 import { getPlaceTitle, joinDetails } from "@/services/places/placeText";
 import { getLocalTime } from "@/services/time/localTime";
 import { getZoneValidity, type ZoneMatch } from "@/services/zones/zoneMatches";
@@ -22,14 +23,17 @@ export function ZoneRow({ zone: { place, isAtEdge }, date, onPress }: ZoneRowPro
   return (
     <ListRow
       title={getPlaceTitle(place, t)}
-      subtitle={joinDetails([t(`placeTypes.${place.type}.name`), isAtEdge && t("zones.atEdge")])}
+      subtitle={joinDetails([
+        place.name && t(`placeTypes.${place.type}.name`),
+        isAtEdge && t("zones.atEdge"),
+      ])}
       leading={<PlaceTypeTile type={place.type} isDimmed={validity === "notInForce"} />}
       onPress={() => onPress(place)}
     >
       {conditions && (
         <>
           <AppText preset="caption" color="textSecondary">
-            {conditions.map(({ text }) => text).join("\n")}
+            {conditions.map((condition) => describeCondition(condition, t)).join("\n")}
           </AppText>
           <AppText
             preset="captionStrong"

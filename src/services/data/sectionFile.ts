@@ -4,7 +4,7 @@
  * (all uint32), then the sections, each padded to 8 bytes.
  */
 
-export const DATA_FORMAT_VERSION = 3;
+export const DATA_FORMAT_VERSION = 1;
 
 const MAGIC = 0x464d5044; // "DPMF"
 const FIXED_HEADER_WORD_COUNT = 3;

@@ -30,8 +30,10 @@ export function getPlaceCaveats({ attributes }: Place, t: TFunction): string[] {
 
 /** One line for a list row. */
 export function getPlaceSummary(place: Place, t: TFunction, { formatArea }: Formatters): string {
+  const { subtype } = place.attributes;
   return joinDetails([
-    t(`placeTypes.${place.type}.name`),
+    // The title of an unnamed place already holds its type.
+    place.name ? t(`placeTypes.${place.type}.name`) : subtype && t(`placeSubtypes.${subtype}`),
     ...getPlaceCaveats(place, t),
     place.areaM2 !== null && formatArea(place.areaM2),
     place.name !== "" && place.nearestTown,

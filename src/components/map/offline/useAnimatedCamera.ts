@@ -42,10 +42,12 @@ export function useAnimatedCamera(
     REPORT_INTERVAL_MS,
     { leading: false },
   );
+  const initialKey = [initialPoint.x, initialPoint.y, initialCamera.zoom].join();
   useAnimatedReaction(
     () => [x.get(), y.get(), zoom.get()].join(),
     (current, previous) => {
-      if (previous !== null && current !== previous) scheduleOnRN(reportCamera);
+      // With reduced motion a move can end before the first run, which has no `previous`.
+      if (current !== (previous ?? initialKey)) scheduleOnRN(reportCamera);
     },
   );
 
