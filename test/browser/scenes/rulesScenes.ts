@@ -73,7 +73,7 @@ export const RULES_SCENES: Scene[] = [
     isTopOnly: true,
     async runSteps(app) {
       await app.openTab("Rules");
-      await app.waitForText(app.t("location.locating"));
+      await app.waitForText(app.t("common.loading"));
     },
   },
   {
