@@ -5,6 +5,8 @@ export interface SampleTemplate {
   /** Makes the sample an area of about this radius. */
   radiusM?: number;
   hasPhone?: boolean;
+  /** Gives the sample the coordinates of the one before it, so that no zoom separates them. */
+  isAtPreviousPosition?: boolean;
   /** Defaults to 1. */
   countPerTown?: number;
 }
@@ -67,6 +69,8 @@ export const SAMPLE_TEMPLATES: SampleTemplate[] = [
   { tags: { leisure: "park", dog: "leashed", name: "Stadtpark Musterhöhe" }, radiusM: 180 },
   { tags: { leisure: "playground", dog: "no" }, radiusM: 45, countPerTown: 2 },
   { tags: { leisure: "nature_reserve", name: "Musterried" }, radiusM: 280 },
+  { tags: { tourism: "hotel", dog: "yes", name: "Hotel Musterhof" } },
+  { tags: { amenity: "pub", dog: "yes", name: "Beispielkeller" }, isAtPreviousPosition: true },
 ];
 
 /** Real town centres that the samples are scattered around. Two digits complete `phonePrefix`. */

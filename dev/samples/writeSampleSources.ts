@@ -35,9 +35,10 @@ function createTownElements(town: (typeof SAMPLE_TOWNS)[number], townIndex: numb
   const templates = SAMPLE_TEMPLATES.flatMap((template) =>
     Array.from({ length: template.countPerTown ?? 1 }, () => template),
   );
-  return templates.map(({ tags, radiusM, hasPhone }, index) => {
-    const angle = index * GOLDEN_ANGLE + townIndex;
-    const center = offsetCoordinates(town, SPIRAL_STEP_M * Math.sqrt(index + 1), angle);
+  return templates.map(({ tags, radiusM, hasPhone, isAtPreviousPosition }, index) => {
+    const spiralIndex = isAtPreviousPosition ? index - 1 : index;
+    const angle = spiralIndex * GOLDEN_ANGLE + townIndex;
+    const center = offsetCoordinates(town, SPIRAL_STEP_M * Math.sqrt(spiralIndex + 1), angle);
     const element = {
       id: FIRST_SAMPLE_ID + townIndex * templates.length + index,
       tags: hasPhone ? { ...tags, phone: `${town.phonePrefix}${10 + index}` } : tags,

@@ -68,6 +68,14 @@ export const MAP_SCENES: Scene[] = [
     },
   },
   {
+    name: "map-cluster-list",
+    parameters: { position: "46.9443,7.4702" },
+    async runSteps(app) {
+      await app.pressControl(app.t("map.cluster", { count: 2 }));
+      await app.waitForText(app.t("map.placesHere"));
+    },
+  },
+  {
     name: "run-here-region-rule",
     async runSteps(app) {
       await openRunHere(app);
