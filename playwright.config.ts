@@ -1,16 +1,7 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
+import { findChromium } from "./scripts/findChromium";
 
 const PORT = 8083;
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
-  return executablePath;
-}
 
 export default defineConfig({
   timeout: 90_000,

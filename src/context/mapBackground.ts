@@ -5,7 +5,7 @@ import type { Position } from "@/services/location/locationService";
 import type { Camera, MapSize } from "@/types/map";
 
 export interface MapHandle {
-  /** Animates to `camera`, then reports it through `onCameraChange`. */
+  /** Moves to `camera`, then reports it through `onCameraChange`. */
   moveCamera: (camera: Camera) => void;
 }
 

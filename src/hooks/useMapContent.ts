@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import type { CountryCode } from "@/constants/countries";
 import { getCameraBounds } from "@/services/map/camera";
 import { expandCluster, type ClusterExpansion } from "@/services/map/clusterExpansion";
@@ -25,7 +25,8 @@ interface MapContent {
 
 /** Markers and outlines in and next to the view. */
 export function useMapContent(camera: Camera, size: MapSize, filters: PlaceFilters): MapContent {
-  const typeMask = getTypeMask(getEnabledTypes(filters));
+  // Deferred, so that a filter switch responds before the markers are mounted.
+  const typeMask = useDeferredValue(getTypeMask(getEnabledTypes(filters)));
   const bounds = useMemo(() => getCameraBounds(camera, size, CELL_SIZE_PX), [camera, size]);
   // A cell at the edge can reach two cell widths further, into another country.
   const points = useCountryPoints(getCameraBounds(camera, size, 3 * CELL_SIZE_PX));

@@ -10,9 +10,11 @@ import { IconButton } from "@/components/core/IconButton";
 import { USER_POSITION_SIZE, UserPositionDot } from "@/components/map/UserPositionDot";
 import { SHADOWS } from "@/constants/theme";
 import type { MapBackgroundProps } from "@/context/mapBackground";
-import { MAX_ZOOM, MIN_ZOOM } from "@/services/map/camera";
+import { useMarkerLabel } from "@/hooks/useMarkerLabel";
+import { getCameraBounds, MAX_ZOOM, MIN_ZOOM } from "@/services/map/camera";
 import { createProjection } from "@/services/map/svgPaths";
-import type { Camera } from "@/types/map";
+import type { Camera, MapSize } from "@/types/map";
+import { containsCoordinates } from "@/utils/bounds";
 import { clampNumber } from "@/utils/clamp";
 import { projectCoordinates } from "@/utils/mercator";
 import { BaseMapPaths } from "./BaseMapPaths";
@@ -29,6 +31,13 @@ const OVERSCAN_PX = 100;
 
 const USER_POSITION_FRAME = { width: USER_POSITION_SIZE, height: USER_POSITION_SIZE };
 
+const MAX_ANIMATED_ZOOM_CHANGE = 4;
+
+function isNearView(target: Camera, camera: Camera, size: MapSize): boolean {
+  const isInView = containsCoordinates(getCameraBounds(camera, size), target);
+  return isInView && Math.abs(target.zoom - camera.zoom) <= MAX_ANIMATED_ZOOM_CHANGE;
+}
+
 /** A map from bundled data alone. Gestures move the last drawing, which is redrawn periodically. */
 export function OfflineMap({
   ref,
@@ -38,11 +47,15 @@ export function OfflineMap({
   ...props
 }: MapBackgroundProps): ReactElement {
   const { t } = useTranslation();
+  const getMarkerLabel = useMarkerLabel();
   const [drawnCamera, setDrawnCamera] = useState(initialCamera);
-  const camera = useAnimatedCamera(initialCamera, (nextCamera) => {
+
+  function redrawMap(nextCamera: Camera): void {
     setDrawnCamera(nextCamera);
     props.onCameraChange?.(nextCamera);
-  });
+  }
+
+  const camera = useAnimatedCamera(initialCamera, redrawMap);
   const gesture = useMemo(() => createMapGesture(camera, size), [camera, size]);
   const drawnSize = useMemo(
     () => ({ width: size.width + 2 * OVERSCAN_PX, height: size.height + 2 * OVERSCAN_PX }),
@@ -52,7 +65,13 @@ export function OfflineMap({
   useImperativeHandle(ref, () => ({
     moveCamera(target: Camera) {
       const { x, y } = projectCoordinates(target);
-      animateCamera(camera, x, y, target.zoom);
+      if (isNearView(target, drawnCamera, drawnSize))
+        return animateCamera(camera, x, y, target.zoom);
+      // An animation would load and draw every view on the way.
+      camera.x.set(x);
+      camera.y.set(y);
+      camera.zoom.set(target.zoom);
+      redrawMap(target);
     },
   }));
 
@@ -95,6 +114,7 @@ export function OfflineMap({
               key={marker.key}
               camera={camera}
               marker={marker}
+              label={getMarkerLabel(marker)}
               onPress={props.onMarkerPress}
             />
           ))}

@@ -46,7 +46,7 @@ export function useAnimatedCamera(
   useAnimatedReaction(
     () => [x.get(), y.get(), zoom.get()].join(),
     (current, previous) => {
-      // With reduced motion a move can end before the first run, which has no `previous`.
+      // A move without animation can end before the first run, which has no `previous`.
       if (current !== (previous ?? initialKey)) scheduleOnRN(reportCamera);
     },
   );
