@@ -9,7 +9,7 @@ function flattenTexts(node: object, prefix = ""): [key: string, text: string][] 
 }
 
 function readTexts(language: Language): Map<string, string> {
-  return new Map(flattenTexts(require(`@/locales/${language}.json`)));
+  return new Map(flattenTexts(jest.requireActual(`@/locales/${language}.json`)));
 }
 
 function listPlaceholders(text: string): string[] {
