@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
-import { useDeferredValue } from "react";
 import { useDebounce } from "use-debounce";
 
 const PREVIOUS_RESULT_TIMEOUT_MS = 200;
@@ -26,8 +25,7 @@ export function useSearchQuery<Result>(
     placeholderData: keepPreviousData,
   });
   const [isTimedOut] = useDebounce(isPlaceholderData, PREVIOUS_RESULT_TIMEOUT_MS);
-  // A query update renders synchronously; deferred, the rows render in slices between frames.
-  const result = useDeferredValue(isPlaceholderData && isTimedOut ? undefined : data);
+  const result = isPlaceholderData && isTimedOut ? undefined : data;
   return {
     result,
     isLoading: result === undefined && !isError,
