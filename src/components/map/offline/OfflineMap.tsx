@@ -10,7 +10,6 @@ import { IconButton } from "@/components/core/IconButton";
 import { USER_POSITION_SIZE, UserPositionDot } from "@/components/map/UserPositionDot";
 import { SHADOWS } from "@/constants/theme";
 import type { MapBackgroundProps } from "@/context/mapBackground";
-import { useMarkerLabel } from "@/hooks/useMarkerLabel";
 import { getCameraBounds, MAX_ZOOM, MIN_ZOOM } from "@/services/map/camera";
 import { createProjection } from "@/services/map/svgPaths";
 import type { Camera, MapSize } from "@/types/map";
@@ -47,7 +46,6 @@ export function OfflineMap({
   ...props
 }: MapBackgroundProps): ReactElement {
   const { t } = useTranslation();
-  const getMarkerLabel = useMarkerLabel();
   const [drawnCamera, setDrawnCamera] = useState(initialCamera);
 
   function redrawMap(nextCamera: Camera): void {
@@ -114,7 +112,6 @@ export function OfflineMap({
               key={marker.key}
               camera={camera}
               marker={marker}
-              label={getMarkerLabel(marker)}
               onPress={props.onMarkerPress}
             />
           ))}

@@ -4,6 +4,7 @@ import { Icon } from "@/components/core/Icon";
 import { CLUSTER_MARKER_SIZE, ClusterBubble } from "@/components/map/ClusterBubble";
 import { PLACE_TYPE_ICONS } from "@/components/place/placeTypeIcons";
 import { PLACE_TYPE_FILLS, SHADOWS } from "@/constants/theme";
+import { useMarkerLabel } from "@/hooks/useMarkerLabel";
 import type { MapMarker } from "@/services/map/clusters";
 import { MapAnchor } from "./MapAnchor";
 import type { AnimatedCamera } from "./useAnimatedCamera";
@@ -13,7 +14,6 @@ const MARKER_SIZE = { width: CLUSTER_MARKER_SIZE, height: CLUSTER_MARKER_SIZE };
 interface OfflineMarkerProps {
   camera: AnimatedCamera;
   marker: MapMarker;
-  label: string;
   onPress?: (marker: MapMarker) => void;
 }
 
@@ -29,13 +29,14 @@ function MarkerSymbol({ marker }: { marker: MapMarker }): ReactElement {
   );
 }
 
-function MarkerView({ camera, marker, label, onPress }: OfflineMarkerProps): ReactElement {
+function MarkerView({ camera, marker, onPress }: OfflineMarkerProps): ReactElement {
+  const getMarkerLabel = useMarkerLabel();
   return (
     <MapAnchor camera={camera} coordinates={marker} size={MARKER_SIZE}>
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={label}
+          aria-label={getMarkerLabel(marker)}
           onPress={() => onPress(marker)}
           className="flex-1 active:opacity-70"
         >
@@ -51,8 +52,5 @@ function MarkerView({ camera, marker, label, onPress }: OfflineMarkerProps): Rea
 /** Every query creates new marker objects; equal keys mean equal markers. */
 export const OfflineMarker = memo(
   MarkerView,
-  (previous, next) =>
-    previous.marker.key === next.marker.key &&
-    previous.label === next.label &&
-    previous.onPress === next.onPress,
+  (previous, next) => previous.marker.key === next.marker.key && previous.onPress === next.onPress,
 );
