@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { StackScreenProps } from "@/app/navigation/routes";
@@ -6,6 +6,7 @@ import { SegmentedControl } from "@/components/core/SegmentedControl";
 import { NearbyTab } from "@/components/search/NearbyTab";
 import { SearchFrame } from "@/components/search/SearchFrame";
 import { TextResultList } from "@/components/search/TextResultList";
+import { useSettledText } from "@/hooks/useSettledText";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { TOWN_ZOOM } from "@/services/map/camera";
 import type { Town } from "@/types/geography";
@@ -18,8 +19,7 @@ type SearchTab = (typeof SEARCH_TABS)[number];
 export function SearchScreen({ navigation }: StackScreenProps<"Search">): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  // The field renders each keystroke first; the list follows in an interruptible render.
-  const deferredText = useDeferredValue(text);
+  const settledText = useSettledText(text);
   const [tab, setTab] = useState<SearchTab>("text");
 
   const changeText = useStableCallback((nextText: string) => {
@@ -59,7 +59,7 @@ export function SearchScreen({ navigation }: StackScreenProps<"Search">): ReactE
       </View>
       {tab === "text" ? (
         <TextResultList
-          text={deferredText}
+          text={settledText}
           onChangeText={changeText}
           onSelectTown={showTown}
           onSelectPlace={openPlace}

@@ -1,9 +1,10 @@
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { SearchFrame } from "@/components/search/SearchFrame";
 import { TownResultList } from "@/components/search/TownResultList";
 import { useLocation } from "@/context/LocationContext";
+import { useSettledText } from "@/hooks/useSettledText";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import type { Town } from "@/types/geography";
 
@@ -11,7 +12,7 @@ export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">)
   const { t } = useTranslation();
   const { position, setChosenTown } = useLocation();
   const [text, setText] = useState("");
-  const deferredText = useDeferredValue(text);
+  const settledText = useSettledText(text);
   const [isPositionSelected, setIsPositionSelected] = useState(false);
   const shouldUsePosition = isPositionSelected && position !== null;
 
@@ -43,7 +44,7 @@ export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">)
       onBack={navigation.goBack}
     >
       <TownResultList
-        text={deferredText}
+        text={settledText}
         onSelectTown={selectTown}
         onSelectPosition={selectPosition}
       />
