@@ -60,7 +60,7 @@ function cutLandIntoTiles(land: Polygons): Map<string, Ring[]> {
   const tiles = new Map<string, Ring[]>();
   for (let south = BASE_MAP_BOUNDS.south; south < BASE_MAP_BOUNDS.north; south += TILE_DEGREES) {
     const north = south + TILE_DEGREES;
-    const tileRow = clipPolygons(land, { ...south, north });
+    const tileRow = clipPolygons(land, { ...BASE_MAP_BOUNDS, south, north });
     for (let west = BASE_MAP_BOUNDS.west; west < BASE_MAP_BOUNDS.east; west += TILE_DEGREES) {
       const east = west + TILE_DEGREES;
       const rings = clipPolygons(tileRow, { south, west, north, east })
