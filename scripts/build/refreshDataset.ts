@@ -10,7 +10,10 @@ const INPUT_DIRECTORIES = [
   "data/geography",
   "scripts/build",
   "scripts/sources",
+  "src/constants",
   "src/services",
+  "src/types",
+  "src/utils",
 ].map((directory) => path.join(ROOT_DIRECTORY, directory));
 
 /** Subdirectories count too, since deleting a file changes only its directory's time. */

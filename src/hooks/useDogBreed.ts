@@ -8,6 +8,9 @@ interface DogBreedState {
   /** Null while no breed is set. `name` is in the interface language. */
   dog: { breed: DogBreed; name: string } | null;
   isLoading: boolean;
+  /** When true, a null `dog` does not mean that no breed is stored. */
+  hasReadFailed: boolean;
+  retryRead: () => void;
   setBreed: (breed: DogBreed | null) => void;
 }
 
@@ -21,6 +24,8 @@ export function useDogBreed(): DogBreedState {
       ? { breed, name: breed === "other" ? t("rules.dog.other") : getBreedName(breed, language) }
       : null,
     isLoading: status === "loading",
+    hasReadFailed: status === "readFailed",
+    retryRead: () => void store.synchronize(),
     setBreed: (nextBreed) => void store.updateEntry("breed", () => nextBreed ?? undefined),
   };
 }

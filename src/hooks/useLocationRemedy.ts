@@ -9,7 +9,7 @@ export interface LocationRemedy {
   action: { label: string; onPress: () => void };
 }
 
-/** The next step towards a position; null while there is one or one is on its way. */
+/** The next step towards a position; null when `status` is `checking`, `locating` or `ready`. */
 export function useLocationRemedy(): LocationRemedy | null {
   const { t } = useTranslation();
   const { linkService } = useDependencies();

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { BERN, MEADOW } from "../fixtures/places";
+import { createTestDataSource } from "../support/createTestDataSource";
 import { renderApp } from "../support/renderApp";
 
 const CHIP = "Bern · local rules";
@@ -39,4 +40,13 @@ test("without a position the card asks for one and links to the rules of the reg
 
   expect(screen.getByText("This needs your location")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /^Rules: Bern/ })).toBeOnTheScreen();
+});
+
+test("a failed region file is reported in the card", async () => {
+  const dataSource = createTestDataSource();
+  dataSource.failingFileNames.add("regions.bin");
+  const { pressButton } = await renderApp({ position: BERN, dataSource });
+  await pressButton("Can my dog run here?");
+
+  expect(await screen.findByText("Your region could not be detected")).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { DataSource } from "@/services/data/dataSource";
+import { MANIFEST_FILE_NAME, type DataSource } from "@/services/data/dataSource";
 import { encodeRegionFile } from "@/services/regions/regionFile";
 import type { Town } from "@/types/geography";
 import type { Place } from "@/types/place";
@@ -40,7 +40,7 @@ export function createTestDataSource(
     failingFileNames,
     readFileNames,
     readManifest: async () => {
-      recordRead("manifest.json");
+      recordRead(MANIFEST_FILE_NAME);
       return manifest;
     },
     readDataFile: async (fileName) => {

@@ -41,8 +41,8 @@ function findMatches(osmPlaces: SourcePlace[], officialPlaces: SourcePlace[]): M
       if (official && isSamePlace(official, osm)) matches.push({ official, osm });
     }
   }
-  const getGapM = ({ official, osm }: Match) => getDistanceM(official, osm);
-  return matches.sort((first, second) => getGapM(first) - getGapM(second));
+  const getMatchDistanceM = ({ official, osm }: Match) => getDistanceM(official, osm);
+  return matches.sort((first, second) => getMatchDistanceM(first) - getMatchDistanceM(second));
 }
 
 function combinePlaces({ official, osm }: Match): SourcePlace {

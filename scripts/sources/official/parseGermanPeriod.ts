@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from "@/services/time/localTime";
 import type { DailyPeriod, PlaceCondition, Season } from "@/types/place";
 
 // prettier-ignore
@@ -6,7 +7,6 @@ const MONTH_NAMES = [
   "juli", "august", "september", "oktober", "november", "dezember",
 ];
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
-const MINUTES_PER_DAY = 24 * 60;
 
 const DATE = String.raw`(\d{1,2})\. ?([a-zä]+)`;
 const TIME = String.raw`(\d{1,2})(?:[.:]([0-5]\d))?`;

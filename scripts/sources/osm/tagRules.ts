@@ -1,3 +1,4 @@
+import { isRestrictiveType } from "@/services/places/placeTypes";
 import type { PlaceType } from "@/types/place";
 import { ACTIVITY_SUBTYPES, AREA_SUBTYPES, HOST_SUBTYPES } from "./subtypes";
 import {
@@ -94,9 +95,6 @@ const TAG_RULES: TagRule[] = [
   },
 ];
 
-/** A restriction matters to passers-by even where the land is private. */
-const RESTRICTIVE_TYPES: PlaceType[] = ["leashZone", "noDogZone", "wildlifeSanctuary"];
-
 export type Classification = { type: PlaceType } | { dropReason: string };
 
 export function classifyTags(tags: Tags): Classification {
@@ -109,7 +107,8 @@ export function classifyTags(tags: Tags): Classification {
       continue;
     }
     const isInaccessible = hasTag(tags, "access", "private", "no");
-    return isInaccessible && !RESTRICTIVE_TYPES.includes(type)
+    // A restriction matters to passers-by even where the land is private.
+    return isInaccessible && !isRestrictiveType(type)
       ? { dropReason: "private or no access" }
       : { type };
   }

@@ -1,4 +1,5 @@
 import OpeningHours, { type opening_hours_warning_type as WarningType } from "opening_hours";
+import { MINUTES_PER_DAY } from "@/services/time/localTime";
 import type { WeeklyInterval } from "@/types/place";
 import { hasLikelyMistake } from "./scheduleMistakes";
 
@@ -10,7 +11,6 @@ export interface CompiledHours {
 }
 
 const UNCOMPILED: CompiledHours = { intervals: null, open24h: false };
-const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
 // The library evaluates local dates and needs a holiday calendar to parse PH and SH. This week has
@@ -47,7 +47,7 @@ const STYLE_WARNINGS = new Set<WarningType>([
   "year_past",
 ]);
 
-function isParsedWithoutDoubt(hours: OpeningHours, normalized: string): boolean {
+function isUnambiguous(hours: OpeningHours, normalized: string): boolean {
   return (
     !hasLikelyMistake(normalized) &&
     hours.getStructuredWarnings().every((warning) => STYLE_WARNINGS.has(warning.type))
@@ -85,7 +85,7 @@ function evaluateHours(text: string): CompiledHours {
   if (UNCERTAIN_SYNTAX.test(text)) return UNCOMPILED;
   const hours = new OpeningHours(text, HOLIDAY_LOCATION);
   const normalized = hours.prettifyValue();
-  if (UNCERTAIN_SYNTAX.test(normalized) || !isParsedWithoutDoubt(hours, normalized)) {
+  if (UNCERTAIN_SYNTAX.test(normalized) || !isUnambiguous(hours, normalized)) {
     return UNCOMPILED;
   }
   const intervals = getOpenPeriods(

@@ -1,7 +1,7 @@
+import { MINUTES_PER_DAY } from "@/services/time/localTime";
 const WEEKDAYS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 const WEEKDAY_RANGE = /\b(Mo|Tu|We|Th|Fr|Sa|Su)(?:-(Mo|Tu|We|Th|Fr|Sa|Su))?\b/g;
 const TIME_RANGE = /(\d\d):(\d\d)-(\d\d):(\d\d)/g;
-const MINUTES_PER_DAY = 24 * 60;
 const MAX_OVERNIGHT_MINUTES = 18 * 60;
 
 interface Rule {
@@ -30,7 +30,7 @@ function parseRule(ruleText: string): Rule {
 }
 
 /** "08:15-06:45" is valid syntax, but its author meant 18:45. */
-function hasImplausibleNight({ timeRanges }: Rule): boolean {
+function hasImplausibleOvernightRange({ timeRanges }: Rule): boolean {
   return timeRanges.some(
     ({ start, end }) => end > MINUTES_PER_DAY && end - start > MAX_OVERNIGHT_MINUTES,
   );
@@ -53,7 +53,7 @@ export function hasLikelyMistake(normalized: string): boolean {
   const rules = normalized.split("; ").map(parseRule);
   return rules.some(
     (rule, index) =>
-      hasImplausibleNight(rule) ||
+      hasImplausibleOvernightRange(rule) ||
       rules.slice(0, index).some((earlier) => replacesWithOtherHours(rule, earlier)),
   );
 }

@@ -20,7 +20,8 @@ export function EmergencyScreen({ navigation }: TabScreenProps<"Emergency">): Re
   const { status, refreshPosition } = useLocation();
   const vets = useEmergencyVets();
   // Until the new fix arrives, the distances are from the previous one.
-  const isPositionStale = vets.origin?.kind === "position" && status === "locating";
+  const isPositionStale = vets.origin?.kind === "position" && status !== "ready";
+  const staleReasonKey = status === "timedOut" ? "location.timedOut" : "location.locating";
 
   useFocusEffect(useCallback(() => void refreshPosition(), [refreshPosition]));
 
@@ -37,7 +38,7 @@ export function EmergencyScreen({ navigation }: TabScreenProps<"Emergency">): Re
     <HeaderScreen
       gradient="emergency"
       title={t("emergency.title")}
-      subtitle={t(isPositionStale ? "location.locating" : "emergency.subtitle")}
+      subtitle={t(isPositionStale ? staleReasonKey : "emergency.subtitle")}
     >
       <PinnedVets
         vets={vets}

@@ -35,7 +35,7 @@ import { getEnabledTypes } from "@/services/places/placeTypes";
 import type { PlaceRef } from "@/services/places/pointsFile";
 import type { Place } from "@/types/place";
 
-const COUNT_REFRESH_DELAY_MS = 300;
+const CAMERA_DEBOUNCE_MS = 300;
 const CONTROL_GAP = 6;
 const CONTROL_ROW_HEIGHT = 50;
 
@@ -51,7 +51,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<"Map">): ReactEl
   const background = useMapBackgroundState();
   const { mapRef, camera, onCameraChange, moveCamera, followPosition, stopFollowing } =
     useMapCamera(route.params?.camera);
-  const [settledCamera] = useDebounce(camera, COUNT_REFRESH_DELAY_MS);
+  const [debouncedCamera] = useDebounce(camera, CAMERA_DEBOUNCE_MS);
   const { filters, quickFilter, toggleQuickFilter, updateFilters } = useMapFilters();
   const content = useMapContent(camera, size, filters);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -129,7 +129,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<"Map">): ReactEl
         <View pointerEvents="box-none" className="flex-row items-end gap-2 self-stretch">
           <View pointerEvents="box-none" className="flex-1 items-start">
             <RulesChip
-              camera={settledCamera}
+              camera={debouncedCamera}
               onOpenRules={(regionId) => navigation.navigate("RegionRules", { regionId })}
               onOpenPlace={openPlace}
             />
@@ -147,7 +147,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<"Map">): ReactEl
 
       {isFilterOpen && (
         <FilterSheet
-          bounds={getCameraBounds(settledCamera, size)}
+          bounds={getCameraBounds(debouncedCamera, size)}
           filters={filters}
           onChange={updateFilters}
           onClose={() => setIsFilterOpen(false)}

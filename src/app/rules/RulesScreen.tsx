@@ -1,5 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import Route from "lucide-react-native/icons/route";
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TabScreenProps } from "@/app/navigation/routes";
 import { RowGroup } from "@/components/core/Card";
@@ -21,6 +22,9 @@ export function RulesScreen({ navigation, route }: TabScreenProps<"Rules">): Rea
   const chosenRegionId = route.params?.regionId;
   const location = !chosenRegionId && detection.status === "located" ? detection : null;
   const regionId = chosenRegionId ?? location?.regionId;
+
+  // The user may have crossed a border since the last fix.
+  useFocusEffect(useCallback(() => void refreshPosition(), [refreshPosition]));
 
   const openRegionPicker = () => navigation.navigate("RegionPicker");
   const openBreedPicker = () => navigation.navigate("BreedPicker");

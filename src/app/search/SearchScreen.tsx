@@ -6,7 +6,7 @@ import { SegmentedControl } from "@/components/core/SegmentedControl";
 import { NearbyTab } from "@/components/search/NearbyTab";
 import { SearchFrame } from "@/components/search/SearchFrame";
 import { TextResultList } from "@/components/search/TextResultList";
-import { useSettledText } from "@/hooks/useSettledText";
+import { useDebouncedText } from "@/hooks/useDebouncedText";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { TOWN_ZOOM } from "@/services/map/camera";
 import type { Town } from "@/types/geography";
@@ -19,7 +19,7 @@ type SearchTab = (typeof SEARCH_TABS)[number];
 export function SearchScreen({ navigation }: StackScreenProps<"Search">): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  const settledText = useSettledText(text);
+  const debouncedText = useDebouncedText(text);
   const [tab, setTab] = useState<SearchTab>("text");
 
   const changeText = useStableCallback((nextText: string) => {
@@ -59,7 +59,7 @@ export function SearchScreen({ navigation }: StackScreenProps<"Search">): ReactE
       </View>
       {tab === "text" ? (
         <TextResultList
-          text={settledText}
+          text={debouncedText}
           onChangeText={changeText}
           onSelectTown={showTown}
           onSelectPlace={openPlace}

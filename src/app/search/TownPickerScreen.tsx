@@ -4,7 +4,7 @@ import type { StackScreenProps } from "@/app/navigation/routes";
 import { SearchFrame } from "@/components/search/SearchFrame";
 import { TownResultList } from "@/components/search/TownResultList";
 import { useLocation } from "@/context/LocationContext";
-import { useSettledText } from "@/hooks/useSettledText";
+import { useDebouncedText } from "@/hooks/useDebouncedText";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import type { Town } from "@/types/geography";
 
@@ -12,7 +12,7 @@ export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">)
   const { t } = useTranslation();
   const { position, setChosenTown } = useLocation();
   const [text, setText] = useState("");
-  const settledText = useSettledText(text);
+  const debouncedText = useDebouncedText(text);
   const [isPositionSelected, setIsPositionSelected] = useState(false);
   const shouldUsePosition = isPositionSelected && position !== null;
 
@@ -44,7 +44,7 @@ export function TownPickerScreen({ navigation }: StackScreenProps<"TownPicker">)
       onBack={navigation.goBack}
     >
       <TownResultList
-        text={settledText}
+        text={debouncedText}
         onSelectTown={selectTown}
         onSelectPosition={selectPosition}
       />

@@ -11,7 +11,7 @@ interface ToggleProps {
   isGreyed?: boolean;
 }
 
-/** The picture of a switch. The row around it has the role and takes the press. */
+/** A presentational switch. The parent row has the role and handles the press. */
 export function Toggle({ isOn, isGreyed = false }: ToggleProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }],

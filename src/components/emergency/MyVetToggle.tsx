@@ -13,7 +13,8 @@ import type { Place } from "@/types/place";
 export function MyVetToggle({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation();
   const { myVet, status, replaceMyVet } = useMyVet();
-  if (place.type !== "vet" || status === "loading") return null;
+  // Until the store is read, the switch would replace a stored vet without naming it.
+  if (place.type !== "vet" || (status !== "ready" && !myVet)) return null;
 
   const { id, lat, lon, phone } = place;
   const isMyVet = myVet?.place?.id === id;

@@ -29,13 +29,13 @@ export function PlaceHeading({ place }: { place: Place }): ReactElement {
   const title = getPlaceTitle(place, t);
   const caveats = getPlaceCaveats(place, t);
   const tone = TYPE_TONES[place.type] ?? "neutral";
-  // Green would promise what a condition may take back.
-  const isQualified = tone === "success" && caveats.length > 0;
+  // The `success` tone applies only when `caveats` is empty.
+  const hasSuccessCaveat = tone === "success" && caveats.length > 0;
   return (
     <View className="gap-1.5 px-1">
       <View className="flex-row flex-wrap gap-1.5">
         <Badge
-          tone={isQualified ? "neutral" : tone}
+          tone={hasSuccessCaveat ? "neutral" : tone}
           icon={PLACE_TYPE_ICONS[place.type]}
           label={t(`placeTypes.${place.type}.name`)}
         />

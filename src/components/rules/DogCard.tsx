@@ -1,10 +1,12 @@
 import PawPrint from "lucide-react-native/icons/paw-print";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/core/AppText";
 import { RowGroup } from "@/components/core/Card";
 import { NavigationRow } from "@/components/core/NavigationRow";
+import { Notice } from "@/components/core/Notice";
 import { SkeletonRows } from "@/components/core/SkeletonRows";
 import type { RegionId } from "@/constants/regions";
 import { useDogBreed } from "@/hooks/useDogBreed";
@@ -21,8 +23,17 @@ interface DogCardProps {
 /** The owner's breed, or the invitation to set one. */
 export function DogCard({ regionId, onChooseBreed }: DogCardProps): ReactElement {
   const { t } = useTranslation();
-  const { dog, isLoading } = useDogBreed();
+  const { dog, isLoading, hasReadFailed, retryRead } = useDogBreed();
   if (isLoading) return <SkeletonRows rowCount={1} />;
+  if (!dog && hasReadFailed) {
+    return (
+      <Notice
+        icon={TriangleAlert}
+        message={t("rules.dog.readFailed")}
+        action={{ label: t("common.retry"), onPress: retryRead }}
+      />
+    );
+  }
   if (!dog) {
     return (
       <RowGroup>

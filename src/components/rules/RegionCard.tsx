@@ -15,7 +15,7 @@ interface RegionCardProps {
   onUseLocation: () => void;
 }
 
-/** Names the region on show. A region picked by hand offers the way back to the position. */
+/** Names `regionId`. Unless `isFromPosition`, adds a button that calls `onUseLocation`. */
 export function RegionCard({
   regionId,
   isFromPosition,

@@ -1,5 +1,6 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -76,8 +77,8 @@ export function RunHereSheet({
   const { t } = useTranslation();
   const { language } = useSettings();
   const { status, position: lastPosition } = useLocation();
-  const { data: regionIndex } = useRegionIndex();
-  // While a refresh is on its way, the last fix may be from another place.
+  const { data: regionIndex, isError, refetch } = useRegionIndex();
+  // Unless `status` is `ready`, `lastPosition` may be stale.
   const position = status === "ready" ? lastPosition : null;
   const regionId = position && regionIndex?.locateCoordinates(position)?.regionId;
 
@@ -92,7 +93,16 @@ export function RunHereSheet({
       </RowGroup>
     </>
   ) : (
-    regionIndex && <Notice tone="neutral" icon={MapPinOff} message={t("zones.noRegion")} />
+    <>
+      {regionIndex && <Notice tone="neutral" icon={MapPinOff} message={t("zones.noRegion")} />}
+      {isError && (
+        <Notice
+          icon={TriangleAlert}
+          message={t("rules.region.failed")}
+          action={{ label: t("common.retry"), onPress: refetch }}
+        />
+      )}
+    </>
   );
 
   return (

@@ -12,7 +12,7 @@ const CONDITION_PATTERNS = [
   ["seasonal", /^(?:drinking water: )?seasonal$/],
 ] as const;
 
-/** Words a condition of a known form. Its period, and any other text, stay as the source has them. */
+/** Translates a condition of a known form. Its period, and any other text, stay as the source has them. */
 export function describeCondition({ text }: PlaceCondition, t: TFunction): string {
   for (const [kind, pattern] of CONDITION_PATTERNS) {
     const match = pattern.exec(text);

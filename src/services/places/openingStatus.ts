@@ -17,17 +17,17 @@ function getWeeklyStatus({ timeZone, intervals }: WeeklyHours, date: Date): Open
   const firstInterval = intervals[0];
   if (!firstInterval) return null;
   const { weekday, minuteOfDay } = getLocalTime(date, timeZone);
-  const now = weekday * MINUTES_PER_DAY + minuteOfDay;
+  const currentMinuteOfWeek = weekday * MINUTES_PER_DAY + minuteOfDay;
   const toChange = (minuteOfWeek: number): OpeningChange => ({
     weekday: Math.floor(minuteOfWeek / MINUTES_PER_DAY) % 7,
     minuteOfDay: minuteOfWeek % MINUTES_PER_DAY,
-    minutesFromNow: minuteOfWeek - now,
+    minutesFromNow: minuteOfWeek - currentMinuteOfWeek,
   });
 
-  const interval = intervals.find(([, end]) => end > now);
+  const interval = intervals.find(([, end]) => end > currentMinuteOfWeek);
   if (!interval) return { kind: "closed", ...toChange(MINUTES_PER_WEEK + firstInterval[0]) };
   const [start, end] = interval;
-  if (start > now) return { kind: "closed", ...toChange(start) };
+  if (start > currentMinuteOfWeek) return { kind: "closed", ...toChange(start) };
   if (end - start === MINUTES_PER_WEEK) return { kind: "alwaysOpen" };
   const continuesOnMonday = end === MINUTES_PER_WEEK && firstInterval[0] === 0;
   return { kind: "open", ...toChange(continuesOnMonday ? end + firstInterval[1] : end) };

@@ -9,7 +9,7 @@ import { getOsmUrl } from "./osmUrl";
 import { createPlaceRepository } from "./placeRepository";
 
 const text = fc.string({ unit: "binary" });
-const rings = (minLength: number, maxLength: number): fc.Arbitrary<Ring[]> =>
+const createRingsArbitrary = (minLength: number, maxLength: number): fc.Arbitrary<Ring[]> =>
   fc.array(
     fc.array(
       coordinatesArbitrary.map(({ lat, lon }): [number, number] => [lat, lon]),
@@ -44,10 +44,19 @@ const fieldsArbitrary = fc.record<
 });
 
 const placesArbitrary = fc
-  .array(fc.tuple(fieldsArbitrary, coordinatesArbitrary, rings(0, 3), rings(0, 2), fc.boolean()), {
-    maxLength: 40,
-    size: "max",
-  })
+  .array(
+    fc.tuple(
+      fieldsArbitrary,
+      coordinatesArbitrary,
+      createRingsArbitrary(0, 3),
+      createRingsArbitrary(0, 2),
+      fc.boolean(),
+    ),
+    {
+      maxLength: 40,
+      size: "max",
+    },
+  )
   .map((rows) =>
     rows.map(
       (

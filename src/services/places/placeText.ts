@@ -42,7 +42,7 @@ export function getPlaceSummary(place: Place, t: TFunction, { formatArea }: Form
 
 function getLeadSentence({ type, attributes }: Place, t: TFunction): string {
   if (attributes.notForDogs) return t("description.notForDogs");
-  // The type's own sentence would promise what a condition may take back.
+  // The type's description is unconditional, so it is not used when `conditions` is set.
   if (attributes.conditions && !isRestrictiveType(type)) return t("description.conditional");
   if (attributes.conditions) return t("description.conditionalRestriction");
   if (attributes.outsideOnly) return t("description.outsideOnly");
@@ -57,7 +57,7 @@ function getLeashSentence({ type, attributes }: Place, t: TFunction): string | n
   return type === "dogFriendly" ? null : t("description.leash.unknown");
 }
 
-/** Sentences from the known attributes; an unknown attribute says nothing. */
+/** Sentences from the known attributes. Only an unknown leash rule is stated as unknown. */
 export function describePlace(place: Place, t: TFunction): string {
   const { subtype, access, ...attributes } = place.attributes;
   const factSentences = (["fenced", "lit", "smallDogArea", "dogWater", "fee"] as const).map(

@@ -1,7 +1,11 @@
 import type { TypeMask } from "@/services/spatial/pointIndex";
 import { PLACE_TYPES, type PlaceFilters, type PlaceType } from "@/types/place";
 
-const RESTRICTIVE_TYPES: readonly PlaceType[] = ["leashZone", "noDogZone", "wildlifeSanctuary"];
+export const RESTRICTIVE_TYPES: readonly PlaceType[] = [
+  "leashZone",
+  "noDogZone",
+  "wildlifeSanctuary",
+];
 
 export function isRestrictiveType(type: PlaceType): boolean {
   return RESTRICTIVE_TYPES.includes(type);

@@ -4,6 +4,7 @@ import { getBreedNames } from "./breedNames";
 import { getRegionRules, getRuleText } from "./ruleContent";
 import { getOfferedLanguages, type RuleLanguage } from "./ruleLanguages";
 import type { RegionRules } from "./ruleSchema";
+import { getBreedingSeason } from "./seasonState";
 
 const FACT_NAMES = [
   "leash",
@@ -54,7 +55,7 @@ function getFacts(rules: RegionRules) {
 export function getRuleSets(regionId: RegionId): RuleSet[] {
   const rules = getRegionRules(regionId);
   const facts = getFacts(rules);
-  const season = typeof facts.breedingSeason.value === "object" ? facts.breedingSeason.value : null;
+  const season = getBreedingSeason(rules);
   const breeds = facts.breedList.value;
   const breedIds =
     breeds === "unknown" ? null : [...new Set(breeds.groups.flatMap((group) => group.breedIds))];

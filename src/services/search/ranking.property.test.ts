@@ -13,10 +13,11 @@ const RUN_OPTIONS = { seed: 9, numRuns: 200 };
 // Three letters make most names match, so that the result limits and the pruning take effect.
 const word = fc.string({ unit: fc.constantFrom(..."bcd"), minLength: 2, maxLength: 4 });
 const phrase = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(" "));
-const degrees = (min: number, max: number) =>
+const createDegreesArbitrary = (min: number, max: number) =>
   fc.noBias(fc.integer({ min: min * 1e6, max: max * 1e6 })).map((value) => value / 1e6);
-const position = { lat: degrees(35, 70), lon: degrees(-20, 40) };
-const listOf = <Item>(item: fc.Arbitrary<Item>) => fc.array(item, { maxLength: 300, size: "max" });
+const position = { lat: createDegreesArbitrary(35, 70), lon: createDegreesArbitrary(-20, 40) };
+const createListArbitrary = <Item>(item: fc.Arbitrary<Item>) =>
+  fc.array(item, { maxLength: 300, size: "max" });
 
 /** 0 is exact, 1 prefix, 2 word prefix; null is no match. */
 function getKindRank(name: string, query: string): number | null {
@@ -55,18 +56,23 @@ describe("ranking against a scan of all names", () => {
   it("returns the same places", () => {
     const place = fc.record({ name: phrase, ...position });
     fc.assert(
-      fc.property(listOf(place), phrase, fc.record(position), (rows, query, origin) => {
-        const places = rows.map((row) => ({
-          ...row,
-          countryCode: "DE" as const,
-          nearestTown: null,
-        }));
-        const index = decodeSearchIndex(encodeSearchIndex([], places));
-        const expected = rankByScan(places, query, (item) => -getDistanceM(origin, item));
-        expect(rankPlaces(index, query, origin).map((ref) => ref.index)).toEqual(
-          expected.slice(0, PLACE_RESULT_LIMIT),
-        );
-      }),
+      fc.property(
+        createListArbitrary(place),
+        phrase,
+        fc.record(position),
+        (rows, query, origin) => {
+          const places = rows.map((row) => ({
+            ...row,
+            countryCode: "DE" as const,
+            nearestTown: null,
+          }));
+          const index = decodeSearchIndex(encodeSearchIndex([], places));
+          const expected = rankByScan(places, query, (item) => -getDistanceM(origin, item));
+          expect(rankPlaces(index, query, origin).map((ref) => ref.index)).toEqual(
+            expected.slice(0, PLACE_RESULT_LIMIT),
+          );
+        },
+      ),
       RUN_OPTIONS,
     );
   });
@@ -76,7 +82,7 @@ describe("ranking against a scan of all names", () => {
     const name = phrase.filter((text) => text.split(" ").length !== 2);
     const town = fc.record({ name, population: fc.nat(2_000_000), ...position }).map(createTown);
     fc.assert(
-      fc.property(listOf(town), phrase, fc.record(position), (rows, query, origin) => {
+      fc.property(createListArbitrary(town), phrase, fc.record(position), (rows, query, origin) => {
         const towns = sortByMortonOrder(rows);
         const index = decodeSearchIndex(encodeSearchIndex(towns, []));
         const expected = rankByScan(

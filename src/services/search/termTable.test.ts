@@ -15,11 +15,13 @@ describe("findTermRange", () => {
         const entries = terms.map((term, posting) => ({ term, posting }));
         const table = buildTermTable(entries);
         const { start, exactEnd, end } = findTermRange(table, prefix);
-        const scan = (isMatch: (term: string) => boolean) =>
+        const scanPostings = (isMatch: (term: string) => boolean) =>
           entries.filter((entry) => isMatch(entry.term)).map((entry) => entry.posting);
-        expect([...table.postings.slice(start, exactEnd)]).toEqual(scan((term) => term === prefix));
+        expect([...table.postings.slice(start, exactEnd)]).toEqual(
+          scanPostings((term) => term === prefix),
+        );
         expect([...table.postings.slice(start, end).sort()]).toEqual(
-          scan((term) => term.startsWith(prefix)),
+          scanPostings((term) => term.startsWith(prefix)),
         );
       }),
       { seed: 4, numRuns: 300 },

@@ -31,7 +31,7 @@ export const SETTINGS_STORE: StoreDefinition<StoredSettings> = {
   shardCount: 1,
 };
 
-/** Water and waste bags are most of the places and would bury the others. */
+/** `water` and `wasteBags` are off by default because they are most of the markers. */
 const DEFAULT_FILTERS = createRecordByType((type) => type !== "water" && type !== "wasteBags");
 
 /** The first supported language among BCP 47 tags such as `de-CH`, else English. */

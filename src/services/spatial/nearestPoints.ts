@@ -32,7 +32,11 @@ export function findNearestPoints(points: PointIndex, query: NearestQuery): Near
   function addCandidate(index: number): void {
     const distanceM = getDistanceM(origin, getPointCoordinates(points, index));
     if (distanceM > radiusM) return;
-    const rank = findPartitionPoint(0, results.length, (at) => results[at]!.distanceM <= distanceM);
+    const rank = findPartitionPoint(
+      0,
+      results.length,
+      (candidateIndex) => results[candidateIndex]!.distanceM <= distanceM,
+    );
     results.splice(rank, 0, { index, distanceM });
     if (results.length > limit) results.pop();
     if (results.length === limit) radiusM = results[limit - 1]!.distanceM;

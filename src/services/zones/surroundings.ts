@@ -2,6 +2,7 @@ import type { CountryCode } from "@/constants/countries";
 import type { Position } from "@/services/location/locationService";
 import { findNearestPlaces, type NearbyPlace } from "@/services/places/nearestPlaces";
 import type { PlaceRepository } from "@/services/places/placeRepository";
+import { RESTRICTIVE_TYPES } from "@/services/places/placeTypes";
 import { findZoneMatches, type ZoneMatch } from "./zoneMatches";
 
 /** With a coarser fix, or one of unknown accuracy, no zone can be told from its neighbours. */
@@ -38,7 +39,7 @@ export async function findSurroundings(
       : findZoneMatches(repository, position, accuracyM),
     findNearestPlaces(repository, {
       ...query,
-      types: ["noDogZone", "leashZone", "wildlifeSanctuary"],
+      types: RESTRICTIVE_TYPES,
       maxDistanceM: POINT_RESTRICTION_RADIUS_M,
     }),
     findNearestPlaces(repository, {

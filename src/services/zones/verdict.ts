@@ -16,7 +16,7 @@ export type Verdict =
   | "tooCoarse"
   | "dataMissing";
 
-/** Hours that are closed now or cannot be checked, or limited access, withhold a plain yes. */
+/** False when the place is closed at `date`, its hours are unparsed, or `access` is set. */
 function isOpenToAll(place: Place, date: Date): boolean {
   const status = getOpeningStatus(place, date);
   const isOpen = status ? status.kind !== "closed" : place.openingHours === null;

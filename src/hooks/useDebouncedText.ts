@@ -7,7 +7,7 @@ const LIST_DELAY_MS = 30;
  * `useDeferredValue` does not fit: FlashList changes its layouts during render, and throws when that
  * render is interrupted.
  */
-export function useSettledText(text: string): string {
-  const [settledText] = useDebounce(text, LIST_DELAY_MS);
-  return settledText;
+export function useDebouncedText(text: string): string {
+  const [debouncedText] = useDebounce(text, LIST_DELAY_MS);
+  return debouncedText;
 }
