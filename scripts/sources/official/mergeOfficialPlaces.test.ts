@@ -1,6 +1,7 @@
 import type { Ring } from "@/types/geometry";
 import type { PlaceType } from "@/types/place";
 import { METERS_PER_DEGREE } from "@/utils/distance";
+import { createPlace } from "../../../test/fixtures/places";
 import type { SourcePlace } from "../sourceTypes";
 import { mergeOfficialPlaces } from "./mergeOfficialPlaces";
 
@@ -10,29 +11,13 @@ function createPoint(
   eastM = 0,
   overrides: Partial<SourcePlace> = {},
 ): SourcePlace {
-  return {
-    id: "",
+  return createPlace("", {
     type,
-    name: "",
     lat: 0,
     lon: eastM / METERS_PER_DEGREE,
-    outline: null,
-    extraOuterRings: [],
-    innerRings: [],
-    areaM2: null,
-    notes: null,
-    phone: null,
-    extraPhones: [],
-    open24h: false,
-    openingHours: null,
-    weeklyHours: null,
-    attributes: {},
-    countryCode: "CH",
     regionId: null,
-    sourceKind: "osm",
-    sourceUrl: "https://example.org/",
     ...overrides,
-  };
+  });
 }
 
 function createRing(eastM: number, sideM: number): Ring {

@@ -3,6 +3,7 @@ import { createRepositories } from "@/services/data/repositories";
 import type { Town } from "@/types/geography";
 import type { Place } from "@/types/place";
 import { encodeDataset } from "../../../scripts/build/encodeDataset";
+import { createPlace } from "../../../test/fixtures/places";
 import { MAX_QUERY_LENGTH } from "./searchQuery";
 import { searchText, searchTowns } from "./searchText";
 
@@ -27,29 +28,15 @@ function createSamplePlace(
   lat: number,
   nearestTown: string | null = null,
 ): Place {
-  return {
-    id: `sample-${lat}`,
+  return createPlace(`sample-${lat}`, {
     type: "vet",
     name,
     lat,
     lon: ORIGIN.lon,
     countryCode,
     nearestTown,
-    outline: null,
-    extraOuterRings: [],
-    innerRings: [],
-    areaM2: null,
-    notes: null,
-    phone: null,
-    extraPhones: [],
-    open24h: false,
-    openingHours: null,
-    weeklyHours: null,
-    attributes: {},
     regionId: null,
-    sourceKind: "osm",
-    sourceUrl: "",
-  };
+  });
 }
 
 const { manifest, files } = encodeDataset({
